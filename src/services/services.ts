@@ -1,0 +1,21 @@
+import type { FileStorage } from './file-storage';
+import type { FrameSource } from './frame-source';
+import type { KeyValueStorage } from './key-value-storage';
+import type { OverlayRenderer } from './overlay-renderer';
+import type { PoseEstimator } from './pose-estimator';
+import type { SystemDialogs } from './system-dialogs';
+import type { ThumbnailGenerator } from './thumbnail-generator';
+import type { VideoPicker } from './video-picker';
+
+/** Every device capability that the app uses. An entry point passes one implementation to `AppRoot`. */
+export interface Services {
+  fileStorage: FileStorage;
+  frameSource: FrameSource;
+  keyValueStorage: KeyValueStorage;
+  overlayRenderer: OverlayRenderer;
+  poseEstimator: PoseEstimator;
+  systemDialogs: SystemDialogs;
+  thumbnailGenerator: ThumbnailGenerator;
+  videoPicker: VideoPicker;
+  generateUuid(): string;
+}

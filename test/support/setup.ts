@@ -1,0 +1,5 @@
+import { setUpTests } from 'react-native-reanimated';
+
+// expo-router/testing-library substitutes react-native-reanimated/mock, which lacks useReducedMotion.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+setUpTests();
