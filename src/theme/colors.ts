@@ -21,6 +21,8 @@ export const colors = {
   panel: '#1A1A1A',
   panelRaised: '#242424',
   panelFrosted: applyOpacity('#FFCDAA', 0.05),
+  /** The tint of the tab bar and sheets. */
+  panelFloating: '#2E2221',
 
   textPrimary: WHITE,
   textSecondary: applyOpacity(WHITE, 0.68),
