@@ -1,0 +1,66 @@
+import { getFrameSample, type SessionSamples } from '@/src/analysis/frame-samples';
+import { findSampleIndex, getSampleTimeMs } from '@/src/analysis/joint-samples';
+import type { Swing } from '@/src/analysis/types';
+
+import { buildDisplayList, type DisplayListOptions } from './build-display-list';
+import type { DisplayList, TimedDisplayList } from './primitives';
+
+/** Limits how long a stale pose is drawn. Exceeds the 267 ms between samples at 60 Hz in 16x slow motion. */
+const MAX_SAMPLE_DURATION_MS = 300;
+
+type ReadoutOptions = Pick<DisplayListOptions, 'includeReadout'>;
+
+/** Yields the skeleton and readout of every sample in ascending time, for export. */
+export function* generateTimedDisplayLists(
+  samples: SessionSamples,
+  swings: readonly Swing[],
+): Generator<TimedDisplayList> {
+  for (let frameIndex = 0; frameIndex < samples.frameCount; frameIndex++) {
+    yield {
+      startMs: getSampleTimeMs(samples, frameIndex),
+      endMs: getSampleEndMs(samples, frameIndex),
+      primitives: buildFrameDisplayList(samples, swings, frameIndex, { includeReadout: true }),
+    };
+  }
+}
+
+/** Returns the overlay at the playback position `timeMs`. It is empty where no sample is drawn. */
+export function buildDisplayListAtTime(
+  samples: SessionSamples,
+  swings: readonly Swing[],
+  timeMs: number,
+  options: ReadoutOptions,
+): DisplayList {
+  // Sample times are rounded, so the frame presented at 66.67 ms has the sample at 67 ms.
+  const roundedTimeMs = Math.round(timeMs);
+  const frameIndex = findSampleIndex(samples, roundedTimeMs);
+  if (frameIndex === -1 || roundedTimeMs >= getSampleEndMs(samples, frameIndex)) return [];
+  return buildFrameDisplayList(samples, swings, frameIndex, options);
+}
+
+/** Returns the non-excluded swing whose window contains `timeMs`. Where windows overlap, the nearest peak decides. */
+export function findSwingAtTime(swings: readonly Swing[], timeMs: number): Swing | null {
+  const candidates = swings.filter(
+    (swing) => swing.startMs <= timeMs && timeMs <= swing.endMs && !swing.excluded,
+  );
+  candidates.sort((first, second) => Math.abs(first.peakMs - timeMs) - Math.abs(second.peakMs - timeMs));
+  return candidates[0] ?? null;
+}
+
+/** A sample is drawn until the next sample, for at most `MAX_SAMPLE_DURATION_MS`. The result is exclusive. */
+function getSampleEndMs(samples: SessionSamples, frameIndex: number): number {
+  const expiryMs = getSampleTimeMs(samples, frameIndex) + MAX_SAMPLE_DURATION_MS;
+  const isLastSample = frameIndex === samples.frameCount - 1;
+  return isLastSample ? expiryMs : Math.min(expiryMs, getSampleTimeMs(samples, frameIndex + 1));
+}
+
+function buildFrameDisplayList(
+  samples: SessionSamples,
+  swings: readonly Swing[],
+  frameIndex: number,
+  { includeReadout }: ReadoutOptions,
+): DisplayList {
+  const sample = getFrameSample(samples, frameIndex);
+  const swing = findSwingAtTime(swings, sample.tMs);
+  return buildDisplayList(sample, { frameSize: samples.frameSize, swing, includeReadout });
+}
