@@ -1,0 +1,84 @@
+import { createRecord } from '@/src/analysis/records';
+import { COMPONENT_NAMES, METRIC_NAMES, type HandedHint, type SessionSummary } from '@/src/analysis/types';
+import type { VideoInfo } from '@/src/services/frame-source';
+import type { PickedVideo } from '@/src/services/video-picker';
+import { UNSCORED_VERSION, type Session, type SessionSource } from '@/src/storage/session-schema';
+import { getSessionDirectory, getThumbnailPath, getVideoPath } from '@/src/storage/storage-layout';
+
+import { assertClipDuration } from './clip-limits';
+import type { WorkflowContext } from './workflow-context';
+
+const EMPTY_SUMMARY: SessionSummary = {
+  medianScore: null,
+  medians: createRecord(METRIC_NAMES, () => null),
+  componentMedians: createRecord(COMPONENT_NAMES, () => null),
+  keyNumberMedians: { peakSpeedTorsoPerSec: null, turnDeg: null, minKneeDeg: null, finishDeg: null },
+  swingCount: 0,
+  gradedSwingCount: 0,
+  coaching: [],
+  slowMotionSuspected: false,
+};
+
+export interface SessionDetails {
+  name: string;
+  source: SessionSource;
+  handedHint: HandedHint;
+}
+
+/** Validates a temporary video, moves it into app storage and stores an "analyzing" session for it. */
+export async function createSession(
+  context: WorkflowContext,
+  video: PickedVideo,
+  details: SessionDetails,
+): Promise<Session> {
+  const { fileStorage, frameSource, repository } = context;
+  const id = context.generateUuid();
+  try {
+    const videoInfo = await frameSource.getVideoInfo(video.uri);
+    assertClipDuration(videoInfo.durationMs, details.source);
+    const session = buildSession(id, getVideoPath(id, video.fileName), videoInfo, details);
+    await fileStorage.moveTemporaryFile(video.uri, session.videoPath);
+    await saveThumbnail(context, session);
+    return await repository.insertSession(session);
+  } catch (error) {
+    await fileStorage.deleteTemporaryFile(video.uri);
+    await fileStorage.deletePath(getSessionDirectory(id));
+    throw error;
+  }
+}
+
+function buildSession(id: string, videoPath: string, videoInfo: VideoInfo, details: SessionDetails): Session {
+  return {
+    ...EMPTY_SUMMARY,
+    ...details,
+    id,
+    createdAt: new Date().toISOString(),
+    videoPath,
+    thumbPath: getThumbnailPath(id),
+    durationMs: Math.round(videoInfo.durationMs),
+    fps: videoInfo.nominalFps,
+    width: Math.round(videoInfo.width),
+    height: Math.round(videoInfo.height),
+    frameCount: 0,
+    status: 'analyzing',
+    scoringVersion: UNSCORED_VERSION,
+    revision: 0,
+  };
+}
+
+/** Uses the middle of the clip, because a player who films alone is still walking to the court at its start. */
+async function saveThumbnail(
+  { fileStorage, thumbnailGenerator }: WorkflowContext,
+  session: Session,
+): Promise<void> {
+  try {
+    const videoUri = fileStorage.getUri(session.videoPath);
+    const thumbnailUri = await thumbnailGenerator.createThumbnail(
+      videoUri,
+      Math.round(session.durationMs / 2),
+    );
+    await fileStorage.moveTemporaryFile(thumbnailUri, session.thumbPath);
+  } catch {
+    // A session is complete without a thumbnail: lists show an icon instead.
+  }
+}

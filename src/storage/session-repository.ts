@@ -1,0 +1,125 @@
+import { SCORING_VERSION, type AnalysisResult } from '@/src/analysis/analyze-samples';
+import { NO_CORRECTIONS, type Corrections, type Swing } from '@/src/analysis/types';
+import type { FileStorage } from '@/src/services/file-storage';
+import type { KeyValueStorage } from '@/src/services/key-value-storage';
+import { hasErrorCode } from '@/src/services/service-error';
+
+import { decodeJson, encodeJson } from './json-codec';
+import { encodeMetricFile } from './metric-codec';
+import { createSerialQueue } from './serial-queue';
+import { correctionsSchema, sessionSchema, UNSCORED_VERSION, type Session } from './session-schema';
+import { SessionNotFoundError } from './storage-errors';
+import {
+  getMetricPath,
+  getSessionDirectory,
+  getSessionKey,
+  getSwingsKey,
+  parseKeysOfKind,
+} from './storage-layout';
+import { swingsSchema } from './swing-schema';
+
+/**
+ * Reads and writes session records. Writes run one at a time, and each re-reads the record, so that a
+ * re-grade cannot undo a concurrent rename or delete. The order within each write survives a crash at any step.
+ */
+export class SessionRepository {
+  private readonly enqueueWrite = createSerialQueue();
+
+  constructor(
+    private readonly keyValueStorage: KeyValueStorage,
+    private readonly fileStorage: FileStorage,
+  ) {}
+
+  async readSession(sessionId: string): Promise<Session> {
+    const key = getSessionKey('session', sessionId);
+    const text = await this.keyValueStorage.getItem(key);
+    if (text === null) throw new SessionNotFoundError(`No record exists for sessionId=${sessionId}`);
+    return decodeJson(key, text, sessionSchema);
+  }
+
+  async readSwings({ id, revision }: Session): Promise<Swing[]> {
+    const key = getSwingsKey(id, revision);
+    return decodeJson(key, await this.keyValueStorage.getItem(key), swingsSchema);
+  }
+
+  async readCorrections(sessionId: string): Promise<Corrections> {
+    const key = getSessionKey('corrections', sessionId);
+    const text = await this.keyValueStorage.getItem(key);
+    return text === null ? NO_CORRECTIONS : decodeJson(key, text, correctionsSchema);
+  }
+
+  insertSession(session: Session): Promise<Session> {
+    return this.enqueueWrite(() => this.writeRecord(session));
+  }
+
+  updateSession(sessionId: string, changes: Partial<Pick<Session, 'name' | 'status'>>): Promise<Session> {
+    return this.enqueueWrite(async () =>
+      this.writeRecord({ ...(await this.readSession(sessionId)), ...changes }),
+    );
+  }
+
+  /** Marks the scores as outdated first, so that the next launch re-grades if the caller does not finish. */
+  saveCorrections(sessionId: string, corrections: Corrections): Promise<void> {
+    return this.enqueueWrite(async () => {
+      await this.writeRecord({ ...(await this.readSession(sessionId)), scoringVersion: UNSCORED_VERSION });
+      await this.keyValueStorage.setItem(getSessionKey('corrections', sessionId), encodeJson(corrections));
+    });
+  }
+
+  /** Writes a new revision beside the current one. Writing the record is the commit point. */
+  saveAnalysis(sessionId: string, { swings, metrics, summary }: AnalysisResult): Promise<Session> {
+    return this.enqueueWrite(async () => {
+      const previousSession = await this.readSession(sessionId);
+      const revision = previousSession.revision + 1;
+      await this.keyValueStorage.setItem(getSwingsKey(sessionId, revision), encodeJson(swings));
+      await this.fileStorage.writeBytes(getMetricPath(sessionId, revision), encodeMetricFile(metrics));
+      const session = await this.writeRecord({
+        ...previousSession,
+        ...summary,
+        frameCount: metrics.torsoLen.length,
+        status: 'ready',
+        scoringVersion: SCORING_VERSION,
+        revision,
+      });
+      await this.deleteRevision(sessionId, previousSession.revision);
+      return session;
+    });
+  }
+
+  /** The swings key is written first and removed last, so the key list alone reveals an unused revision. */
+  async deleteRevision(sessionId: string, revision: number): Promise<void> {
+    await this.fileStorage.deletePath(getMetricPath(sessionId, revision));
+    await this.keyValueStorage.removeItem(getSwingsKey(sessionId, revision));
+  }
+
+  /** Idempotent. The marker is written first and removed last, so the next launch can finish the deletion. */
+  deleteSession(sessionId: string): Promise<void> {
+    return this.enqueueWrite(async () => {
+      await this.writeDeletionMarker(sessionId);
+      await this.fileStorage.deletePath(getSessionDirectory(sessionId));
+      await this.keyValueStorage.removeItem(getSessionKey('session', sessionId));
+      await this.keyValueStorage.removeItem(getSessionKey('corrections', sessionId));
+      for (const swingsKey of parseKeysOfKind(await this.keyValueStorage.getAllKeys(), 'swings')) {
+        if (swingsKey.sessionId === sessionId) await this.keyValueStorage.removeItem(swingsKey.key);
+      }
+      await this.keyValueStorage.removeItem(getSessionKey('deletion', sessionId));
+    });
+  }
+
+  private async writeDeletionMarker(sessionId: string): Promise<void> {
+    const key = getSessionKey('deletion', sessionId);
+    try {
+      await this.keyValueStorage.setItem(key, encodeJson(true));
+    } catch (error) {
+      if (!hasErrorCode(error, 'storage-full')) throw error;
+      // Deleting is how a player frees space, so it must succeed on a full device.
+      await this.fileStorage.deletePath(getSessionDirectory(sessionId));
+      await this.keyValueStorage.setItem(key, encodeJson(true));
+    }
+  }
+
+  private async writeRecord(session: Session): Promise<Session> {
+    await this.keyValueStorage.setItem(getSessionKey('session', session.id), encodeJson(session));
+    return session;
+  }
+}

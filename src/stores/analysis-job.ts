@@ -1,0 +1,20 @@
+import type { AnalysisProgress } from '@/src/sessions/analysis-progress';
+import type { FailureCause } from '@/src/sessions/failure-cause';
+import type { Session } from '@/src/storage/session-schema';
+
+export type AnalysisJob =
+  | { status: 'idle' }
+  /** The system picker is open, or is still copying the chosen clip. */
+  | { status: 'picking' }
+  /** The clip is being validated and moved into app storage. */
+  | { status: 'preparing' }
+  /** No session was created. */
+  | { status: 'rejected'; cause: FailureCause }
+  | { status: 'running'; session: Session; progress: AnalysisProgress }
+  /** The session and its video are stored, and can be retried or discarded. */
+  | { status: 'failed'; session: Session; cause: FailureCause }
+  | { status: 'completed'; session: Session };
+
+export function isJobActive({ status }: AnalysisJob): boolean {
+  return status === 'picking' || status === 'preparing' || status === 'running';
+}

@@ -1,0 +1,66 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Session } from '@/src/storage/session-schema';
+
+export type Resource<Value> =
+  { status: 'loading' } | { status: 'ready'; value: Value } | { status: 'failed'; error: unknown };
+
+export interface OpenSessionState<Value> {
+  /** Keyed by session id. The previous revision's value stays until the next one has loaded. */
+  resources: Partial<Record<string, Resource<Value>>>;
+  /** Loads the session's value once for all callers. The returned function releases this caller's reference. */
+  retainResource(session: Session): () => void;
+}
+
+export type OpenSessionStore<Value> = StoreApi<OpenSessionState<Value>>;
+
+interface CacheEntry {
+  referenceCount: number;
+  revision: number | null;
+}
+
+/** Holds one kind of large value, such as swings or samples, for each session that is on screen. */
+export function createOpenSessionStore<Value>(
+  readValue: (session: Session) => Promise<Value>,
+): OpenSessionStore<Value> {
+  return createStore<OpenSessionState<Value>>((set, get) => {
+    const entries = new Map<string, CacheEntry>();
+
+    function setResource(sessionId: string, resource: Resource<Value> | undefined): void {
+      set({ resources: { ...get().resources, [sessionId]: resource } });
+    }
+
+    async function loadResource(session: Session): Promise<void> {
+      const resource = await readValue(session).then(
+        (value): Resource<Value> => ({ status: 'ready', value }),
+        (error: unknown): Resource<Value> => ({ status: 'failed', error }),
+      );
+      if (entries.get(session.id)?.revision === session.revision) setResource(session.id, resource);
+    }
+
+    function evictIfUnused(sessionId: string): void {
+      if (entries.get(sessionId)?.referenceCount !== 0) return;
+      entries.delete(sessionId);
+      setResource(sessionId, undefined);
+    }
+
+    return {
+      resources: {},
+
+      retainResource(session) {
+        const entry = entries.get(session.id) ?? { referenceCount: 0, revision: null };
+        entries.set(session.id, entry);
+        entry.referenceCount++;
+        if (entry.revision !== session.revision) {
+          entry.revision = session.revision;
+          void loadResource(session);
+        }
+        return () => {
+          entry.referenceCount--;
+          // Deferred, because an effect releases and retains in one commit when its session object changes.
+          void Promise.resolve().then(() => evictIfUnused(session.id));
+        };
+      },
+    };
+  });
+}
