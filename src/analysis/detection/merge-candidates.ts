@@ -1,0 +1,50 @@
+import type { BodySeries } from '@/src/analysis/body/body-series';
+import { MIN_SWING_INTERVAL_MS } from '@/src/analysis/swing-window';
+import type { Arm } from '@/src/analysis/types';
+import type { Candidate } from './candidates';
+import { findServingArm } from './swing-type';
+import type { WristMotion } from './wrist-motion';
+
+/** A backswing or a recovery peaks within this time of its stroke. */
+const STROKE_RADIUS_MS = 1200;
+/** A toss peaks within this time before its serve. */
+const MAX_TOSS_LEAD_MS = 2000;
+/** A second stroke inside `STROKE_RADIUS_MS` must repeat this share of the first one's velocity. */
+const MIN_REPEATED_VELOCITY_SHARE = 0.8;
+
+export interface Stroke extends Candidate {
+  /** Null for a groundstroke. */
+  servingArm: Arm | null;
+}
+
+/** Returns the wrist's velocity at `candidate` along its velocity at `stroke`, as a share of the latter. */
+function computeVelocityShare(candidate: Candidate, stroke: Stroke, motion: WristMotion): number {
+  const { x, y } = motion[stroke.fasterArm].velocity;
+  const dotProduct =
+    x[candidate.peakIndex] * x[stroke.peakIndex] + y[candidate.peakIndex] * y[stroke.peakIndex];
+  return dotProduct / stroke.speedTorsoPerSec ** 2;
+}
+
+function isPartOfStroke(candidate: Candidate, stroke: Stroke, motion: WristMotion): boolean {
+  const leadMs = stroke.peakMs - candidate.peakMs;
+  if (Math.abs(leadMs) < MIN_SWING_INTERVAL_MS) return true;
+  if (computeVelocityShare(candidate, stroke, motion) >= MIN_REPEATED_VELOCITY_SHARE) return false;
+  return leadMs > -STROKE_RADIUS_MS && leadMs < (stroke.servingArm ? MAX_TOSS_LEAD_MS : STROKE_RADIUS_MS);
+}
+
+/** Keeps the fastest candidate of each stroke, by non-maximum suppression. Returns them in ascending time. */
+export function mergeCandidates(
+  candidates: readonly Candidate[],
+  body: BodySeries,
+  motion: WristMotion,
+): Stroke[] {
+  const fastestFirst = [...candidates].sort(
+    (first, second) => second.speedTorsoPerSec - first.speedTorsoPerSec,
+  );
+  const strokes: Stroke[] = [];
+  for (const candidate of fastestFirst) {
+    if (strokes.some((stroke) => isPartOfStroke(candidate, stroke, motion))) continue;
+    strokes.push({ ...candidate, servingArm: findServingArm(body, candidate.peakIndex) });
+  }
+  return strokes.sort((first, second) => first.peakMs - second.peakMs);
+}

@@ -1,0 +1,41 @@
+import type { BodySeries } from '@/src/analysis/body/body-series';
+import { createRecord } from '@/src/analysis/records';
+import { interpolateGaps } from '@/src/analysis/series/filters';
+import { createSeries, type Series } from '@/src/analysis/series/series';
+import {
+  computeLengths,
+  computeMidpoints,
+  mapAxes,
+  subtractVectors,
+  type VectorSeries,
+} from '@/src/analysis/series/vectors';
+import { computeRates } from '@/src/analysis/series/velocity';
+import { ARMS, type Arm } from '@/src/analysis/types';
+
+/** Motion blur hides the wrist at its fastest. Interpolation lets such a swing be listed, even if ungraded. */
+const MAX_INTERPOLATED_GAP_MS = 300;
+
+/** One wrist relative to mid-hip, in torsos and seconds. Running and camera pans do not affect it. */
+export interface ArmMotion {
+  position: VectorSeries;
+  velocity: VectorSeries;
+  speed: Series;
+}
+
+/** The detection signal. It contains interpolated values, so nothing is scored from it. */
+export type WristMotion = Record<Arm, ArmMotion>;
+
+export function computeWristMotion({ joints, timeline, localTorsoLength }: BodySeries): WristMotion {
+  const midHip = computeMidpoints(joints.leftHip, joints.rightHip);
+  return createRecord(ARMS, (arm) => {
+    const position = mapAxes(subtractVectors(joints[`${arm}Wrist`], midHip), (offsetsPx) => {
+      const offsetsTorso = createSeries(
+        offsetsPx.length,
+        (index) => offsetsPx[index] / localTorsoLength[index],
+      );
+      return interpolateGaps(offsetsTorso, timeline, MAX_INTERPOLATED_GAP_MS);
+    });
+    const velocity = mapAxes(position, (axis) => computeRates(axis, timeline));
+    return { position, velocity, speed: computeLengths(velocity) };
+  });
+}

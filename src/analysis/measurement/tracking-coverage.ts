@@ -1,0 +1,63 @@
+import type { BodySeries } from '@/src/analysis/body/body-series';
+import type { DetectedSwing } from '@/src/analysis/detection/detect-swings';
+import type { JointName } from '@/src/analysis/joints';
+import { createRecord } from '@/src/analysis/records';
+import { findFrameRange, type Timeline } from '@/src/analysis/series/timeline';
+import { SWING_WINDOW } from '@/src/analysis/swing-window';
+import { BODY_PARTS, type BodyPart } from '@/src/analysis/types';
+
+export interface TrackingCoverage {
+  /** The share of the swing's window in which every body part is present. */
+  trackedFraction: number;
+  /** The same share for each body part alone. */
+  bodyPartFractions: Record<BodyPart, number>;
+}
+
+/** A body part is present when all the joints of any one of its alternatives are. */
+function getScoringJoints({ racketArms }: DetectedSwing): Record<BodyPart, JointName[][]> {
+  return {
+    shoulders: [['leftShoulder', 'rightShoulder']],
+    hips: [['leftHip', 'rightHip']],
+    hittingWrist: racketArms.map((arm) => [`${arm}Wrist`]),
+    legs: [
+      ['leftKnee', 'leftAnkle'],
+      ['rightKnee', 'rightAnkle'],
+    ],
+  };
+}
+
+/** Returns the share of the window around `peakMs` that lies inside the clip. */
+function computeRecordedFraction({ timesMs }: Timeline, peakMs: number): number {
+  const startMs = Math.max(SWING_WINDOW.startMs, timesMs[0] - peakMs);
+  const endMs = Math.min(SWING_WINDOW.endMs, timesMs[timesMs.length - 1] - peakMs);
+  return (endMs - startMs) / (SWING_WINDOW.endMs - SWING_WINDOW.startMs);
+}
+
+/** The part of a window that the clip's start or end cuts off counts as untracked. */
+export function measureTrackingCoverage(
+  swing: DetectedSwing,
+  { joints, timeline }: BodySeries,
+): TrackingCoverage {
+  const { startIndex, endIndex } = findFrameRange(timeline, swing.peakIndex, SWING_WINDOW);
+  const recordedFraction = computeRecordedFraction(timeline, swing.peakMs);
+  const scoringJoints = getScoringJoints(swing);
+
+  function isBodyPartPresent(bodyPart: BodyPart, index: number): boolean {
+    return scoringJoints[bodyPart].some((names) =>
+      names.every((name) => !Number.isNaN(joints[name].x[index])),
+    );
+  }
+
+  function computeTrackedFraction(bodyParts: readonly BodyPart[]): number {
+    let trackedCount = 0;
+    for (let index = startIndex; index < endIndex; index++) {
+      if (bodyParts.every((bodyPart) => isBodyPartPresent(bodyPart, index))) trackedCount++;
+    }
+    return (recordedFraction * trackedCount) / (endIndex - startIndex);
+  }
+
+  return {
+    trackedFraction: computeTrackedFraction(BODY_PARTS),
+    bodyPartFractions: createRecord(BODY_PARTS, (bodyPart) => computeTrackedFraction([bodyPart])),
+  };
+}

@@ -1,0 +1,79 @@
+import { createSeries, type Series } from './series';
+import { readQuantile } from './statistics';
+import type { Timeline } from './timeline';
+
+/** Timestamps are rounded, so without a tolerance a frame on a window's boundary is included at random. */
+const TIMESTAMP_TOLERANCE_MS = 1;
+
+/** Returns the index of the first of the `count` sorted entries that is not below `value`. */
+function findInsertionIndex(sortedValues: Float32Array, count: number, value: number): number {
+  let lowIndex = 0;
+  let highIndex = count;
+  while (lowIndex < highIndex) {
+    const middleIndex = (lowIndex + highIndex) >> 1;
+    if (sortedValues[middleIndex] < value) lowIndex = middleIndex + 1;
+    else highIndex = middleIndex;
+  }
+  return lowIndex;
+}
+
+/** Returns the quantile `fraction` of the values within `radiusMs` of each frame. A missing value stays missing. */
+export function computeRunningQuantile(
+  series: Series,
+  { timesMs }: Timeline,
+  radiusMs: number,
+  fraction: number,
+): Series {
+  const frameCount = series.length;
+  const sortedValues = new Float32Array(frameCount);
+  let count = 0;
+
+  function insertValue(value: number): void {
+    if (Number.isNaN(value)) return;
+    const index = findInsertionIndex(sortedValues, count, value);
+    sortedValues.copyWithin(index + 1, index, count);
+    sortedValues[index] = value;
+    count++;
+  }
+
+  function removeValue(value: number): void {
+    if (Number.isNaN(value)) return;
+    const index = findInsertionIndex(sortedValues, count, value);
+    sortedValues.copyWithin(index, index + 1, count);
+    count--;
+  }
+
+  const maxOffsetMs = radiusMs + TIMESTAMP_TOLERANCE_MS;
+  let startIndex = 0;
+  let endIndex = 0;
+  return createSeries(frameCount, (index) => {
+    const timeMs = timesMs[index];
+    while (endIndex < frameCount && timesMs[endIndex] <= timeMs + maxOffsetMs)
+      insertValue(series[endIndex++]);
+    while (timesMs[startIndex] < timeMs - maxOffsetMs) removeValue(series[startIndex++]);
+    return Number.isNaN(series[index]) ? NaN : readQuantile(sortedValues, count, fraction);
+  });
+}
+
+export function computeRunningMedian(series: Series, timeline: Timeline, radiusMs: number): Series {
+  return computeRunningQuantile(series, timeline, radiusMs, 0.5);
+}
+
+/** Linearly interpolates between values of one person that are at most `maxGapMs` apart. Not for scoring. */
+export function interpolateGaps(series: Series, { timesMs, trackIds }: Timeline, maxGapMs: number): Series {
+  const result = series.slice();
+  let previousIndex = -1;
+  for (let index = 0; index < series.length; index++) {
+    if (Number.isNaN(series[index])) continue;
+    const endsGap = previousIndex >= 0 && index > previousIndex + 1;
+    const gapMs = endsGap ? timesMs[index] - timesMs[previousIndex] : Infinity;
+    if (gapMs <= maxGapMs && trackIds[index] === trackIds[previousIndex]) {
+      const slope = (series[index] - series[previousIndex]) / gapMs;
+      for (let gapIndex = previousIndex + 1; gapIndex < index; gapIndex++) {
+        result[gapIndex] = series[previousIndex] + slope * (timesMs[gapIndex] - timesMs[previousIndex]);
+      }
+    }
+    previousIndex = index;
+  }
+  return result;
+}

@@ -1,0 +1,39 @@
+import { getSampleTimeMs, getTrackId, type JointSamples } from '@/src/analysis/joint-samples';
+import { createSeries, type FrameRange, type Series } from './series';
+
+export interface Timeline {
+  /** Real time of each frame, ascending: video time divided by `slowMotionFactor`. */
+  timesMs: Series;
+  trackIds: Series;
+  slowMotionFactor: number;
+}
+
+/** Inclusive offsets from a reference time. */
+export interface TimeWindow {
+  startMs: number;
+  endMs: number;
+}
+
+export function readTimeline(samples: JointSamples, slowMotionFactor: number): Timeline {
+  return {
+    timesMs: createSeries(samples.frameCount, (index) => getSampleTimeMs(samples, index) / slowMotionFactor),
+    trackIds: createSeries(samples.frameCount, (index) => getTrackId(samples, index)),
+    slowMotionFactor,
+  };
+}
+
+/** Returns the frames within `window` of the frame at `referenceIndex`. */
+export function findFrameRange(
+  { timesMs }: Timeline,
+  referenceIndex: number,
+  window: TimeWindow,
+): FrameRange {
+  const startMs = timesMs[referenceIndex] + window.startMs;
+  const endMs = timesMs[referenceIndex] + window.endMs;
+  let startIndex = referenceIndex;
+  while (startIndex > 0 && timesMs[startIndex - 1] >= startMs) startIndex--;
+  while (startIndex < timesMs.length && timesMs[startIndex] < startMs) startIndex++;
+  let endIndex = startIndex;
+  while (endIndex < timesMs.length && timesMs[endIndex] <= endMs) endIndex++;
+  return { startIndex, endIndex };
+}
