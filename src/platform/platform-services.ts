@@ -1,0 +1,25 @@
+import { randomUUID } from 'expo-crypto';
+
+import { StrokeMedia } from '@/modules/stroke-media';
+import type { Services } from '@/src/services/services';
+
+import { createFileStorage } from './file-storage';
+import { createFrameSource } from './frame-source';
+import { keyValueStorage } from './key-value-storage';
+import { createOverlayRenderer } from './overlay-renderer';
+import { createPoseEstimator } from './pose-estimator';
+import { systemDialogs } from './system-dialogs';
+import { thumbnailGenerator } from './thumbnail-generator';
+import { videoPicker } from './video-picker';
+
+export const platformServices: Services = {
+  fileStorage: createFileStorage(StrokeMedia),
+  frameSource: createFrameSource(StrokeMedia),
+  keyValueStorage,
+  overlayRenderer: createOverlayRenderer(StrokeMedia),
+  poseEstimator: createPoseEstimator(StrokeMedia),
+  systemDialogs,
+  thumbnailGenerator,
+  videoPicker,
+  generateUuid: randomUUID,
+};

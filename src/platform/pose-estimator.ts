@@ -1,0 +1,28 @@
+import { Platform } from 'react-native';
+
+import type { PoseResult, StrokeMediaModule } from '@/modules/stroke-media';
+import type { Person } from '@/src/analysis/joints';
+import { convertMediaPipeLandmarks, convertVisionLandmarks } from '@/src/analysis/pose-landmarks';
+import type { PoseEstimator } from '@/src/services/pose-estimator';
+
+import { convertStrokeMediaError } from './native-errors';
+
+const convertLandmarks = Platform.OS === 'ios' ? convertVisionLandmarks : convertMediaPipeLandmarks;
+
+export function createPoseEstimator(strokeMedia: StrokeMediaModule): PoseEstimator {
+  return {
+    async estimate(frameUri, tMs) {
+      try {
+        return convertPoseResult(await strokeMedia.estimatePose(frameUri, tMs));
+      } catch (error) {
+        throw convertStrokeMediaError(error, 'pose-failed');
+      }
+    },
+  };
+}
+
+function convertPoseResult({ width, height, poses }: PoseResult): Person[] {
+  return poses
+    .map((values) => convertLandmarks(values, { width, height }))
+    .filter((person) => person !== null);
+}
