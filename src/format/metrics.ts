@@ -16,6 +16,21 @@ export const METRIC_LABELS: Record<MetricName, string> = {
   torsoLen: 'Torso length',
 };
 
+/** Explains the scale or the sign of each metric. */
+export const METRIC_CAPTIONS: Record<MetricName, string> = {
+  kneeL: '180° is a straight leg',
+  kneeR: '180° is a straight leg',
+  elbowL: '180° is a straight arm',
+  elbowR: '180° is a straight arm',
+  torsoLean: '+ is to the right of the picture',
+  stanceRatio: 'Ankle to ankle',
+  wristSpeedL: 'Varies with camera distance',
+  wristSpeedR: 'Varies with camera distance',
+  shoulderLineAngle: '0° is edge-on to the camera',
+  hipLineAngle: '0° is edge-on to the camera',
+  torsoLen: 'Your size in the picture',
+};
+
 /** Formats `value` with the unit of the metric `name`. */
 export function formatMetric(name: MetricName, value: number | null): string {
   switch (name) {

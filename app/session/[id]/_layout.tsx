@@ -1,0 +1,36 @@
+import { useLocalSearchParams } from 'expo-router';
+import { Tabs, type BottomTabNavigationOptions } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+
+import { SessionScreen } from '@/src/components/session/SessionScreen';
+import { SessionTabBar } from '@/src/components/session/SessionTabBar';
+import { colors } from '@/src/theme/colors';
+
+const SCREEN_OPTIONS: BottomTabNavigationOptions = {
+  headerShown: false,
+  tabBarPosition: 'top',
+  sceneStyle: { backgroundColor: colors.transparent },
+};
+
+/** With `backBehavior="none"`, Back leaves the session from every tab. */
+export default function SessionLayout(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <SessionScreen sessionId={id}>
+      <Tabs
+        backBehavior="none"
+        screenOptions={SCREEN_OPTIONS}
+        tabBar={(props) => <SessionTabBar {...props} />}
+      >
+        <Tabs.Screen
+          name="index"
+          options={{ title: 'Overview', tabBarButtonTestID: 'session-tab-overview' }}
+        />
+        <Tabs.Screen
+          name="strokes"
+          options={{ title: 'Strokes', tabBarButtonTestID: 'session-tab-strokes' }}
+        />
+      </Tabs>
+    </SessionScreen>
+  );
+}
