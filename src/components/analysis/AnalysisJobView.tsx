@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { ActionButton } from '@/src/components/ui/ActionButton';
+import { EmptyState } from '@/src/components/ui/EmptyState';
+import { useAnalysisStore } from '@/src/hooks/use-stores';
+import type { AnalysisJob } from '@/src/stores/analysis-job';
+
+import { AnalysisProgressView } from './AnalysisProgressView';
+import { FAILURE_MESSAGES } from './failure-messages';
+
+interface AnalysisJobViewProps {
+  job: AnalysisJob;
+  onDiscard: () => void;
+}
+
+export function AnalysisJobView({ job, onDiscard }: AnalysisJobViewProps): ReactElement | null {
+  const importVideo = useAnalysisStore((state) => state.importVideo);
+  const retryAnalysis = useAnalysisStore((state) => state.retryAnalysis);
+  const dismissJob = useAnalysisStore((state) => state.dismissJob);
+
+  switch (job.status) {
+    case 'preparing':
+    case 'running':
+      return <AnalysisProgressView job={job} onCancel={onDiscard} />;
+    case 'failed':
+      return (
+        <EmptyState {...FAILURE_MESSAGES[job.cause]} testID="analysis-failed">
+          <ActionButton label="Retry" icon="refresh" onPress={() => retryAnalysis(job.session)} />
+          <ActionButton label="Discard" variant="neutral" onPress={onDiscard} />
+        </EmptyState>
+      );
+    case 'rejected':
+      return (
+        <EmptyState {...FAILURE_MESSAGES[job.cause]} testID="clip-rejected">
+          <ActionButton label="Choose a video" icon="images" onPress={() => importVideo()} />
+          <ActionButton label="Close" variant="neutral" onPress={dismissJob} />
+        </EmptyState>
+      );
+    case 'idle':
+    case 'picking':
+    case 'completed':
+      return null;
+  }
+}
