@@ -6,7 +6,7 @@ import type { Arm } from '@/src/analysis/types';
 import type { WristMotion } from './wrist-motion';
 
 const MEDIAN_SPEED_MULTIPLE = 2.5;
-const MIN_THRESHOLD_TORSO_PER_SEC = 4;
+export const MIN_SWING_SPEED_TORSO_PER_SEC = 4;
 /** In a short or busy clip the median is itself a swing speed, so the threshold needs an upper bound. */
 const MAX_THRESHOLD_TORSO_PER_SEC = 5;
 export const MIN_WRIST_TRAVEL_TORSO = 1.4;
@@ -25,7 +25,7 @@ export function findCandidates(motion: WristMotion, timeline: Timeline): Candida
   const speeds = mergeMaxima(motion.left.speed, motion.right.speed);
   const threshold = clamp(
     MEDIAN_SPEED_MULTIPLE * computeMedian(speeds),
-    MIN_THRESHOLD_TORSO_PER_SEC,
+    MIN_SWING_SPEED_TORSO_PER_SEC,
     MAX_THRESHOLD_TORSO_PER_SEC,
   );
 

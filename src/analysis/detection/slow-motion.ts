@@ -1,25 +1,38 @@
-import { computeQuantile } from '@/src/analysis/series/statistics';
+import { computeRunningMedian } from '@/src/analysis/series/filters';
+import { computeMaximum, computeQuantile } from '@/src/analysis/series/statistics';
 import type { Timeline } from '@/src/analysis/series/timeline';
-import { computeExtent } from '@/src/analysis/series/vectors';
+import { computeExtent, mapAxes } from '@/src/analysis/series/vectors';
 import { computeSpeeds } from '@/src/analysis/series/velocity';
 import { ARMS } from '@/src/analysis/types';
-import { MIN_WRIST_TRAVEL_TORSO } from './candidates';
+import { MIN_SWING_SPEED_TORSO_PER_SEC, MIN_WRIST_TRAVEL_TORSO } from './candidates';
 import type { WristMotion } from './wrist-motion';
 
-/** Long enough that a one-frame detector error does not look like a fast swing. */
-const SMOOTHING_MS = 300;
-const TOP_SPEED_QUANTILE = 0.99;
+/** A detector error persists for more frames in slow motion, so the filters are longer than detection's. */
+const OUTLIER_RADIUS_MS = 100;
+const SPEED_SMOOTHING_MS = 300;
+/** The top speed is exceeded for this share of the clip, up to the duration of one forward swing. */
+const TOP_SPEED_FRACTION = 0.01;
+const MAX_TOP_SPEED_DURATION_MS = 250;
 /** In real time, a wrist at its top speed crosses its whole path at least this often. */
 const MIN_REAL_TIME_EXTENTS_PER_SEC = 1.5;
 
-/** Returns true when a wrist covers a swing-sized path, but none covers it at the speed of a swing. */
+/** Returns true when a wrist covers a swing-sized path, but neither moves at the speed of a swing. */
 export function isSlowMotion(motion: WristMotion, timeline: Timeline): boolean {
-  const allFrames = { startIndex: 0, endIndex: timeline.timesMs.length };
-  const extentsPerSec = ARMS.flatMap((arm) => {
-    const { position } = motion[arm];
-    const extentTorso = computeExtent(position, allFrames);
-    const topSpeed = computeQuantile(computeSpeeds(position, timeline, SMOOTHING_MS), TOP_SPEED_QUANTILE);
-    return extentTorso >= MIN_WRIST_TRAVEL_TORSO ? [topSpeed / extentTorso] : [];
-  });
-  return extentsPerSec.length > 0 && extentsPerSec.every((rate) => rate < MIN_REAL_TIME_EXTENTS_PER_SEC);
+  const { timesMs } = timeline;
+  const allFrames = { startIndex: 0, endIndex: timesMs.length };
+  const durationMs = timesMs[timesMs.length - 1] - timesMs[0];
+  const quantile = 1 - Math.min(TOP_SPEED_FRACTION, MAX_TOP_SPEED_DURATION_MS / durationMs);
+  const paths = ARMS.map((arm) =>
+    mapAxes(motion[arm].position, (axis) => computeRunningMedian(axis, timeline, OUTLIER_RADIUS_MS)),
+  );
+
+  const extentTorso = computeMaximum(paths.map((path) => computeExtent(path, allFrames)));
+  const topSpeedTorsoPerSec = computeMaximum(
+    paths.map((path) => computeQuantile(computeSpeeds(path, timeline, SPEED_SMOOTHING_MS), quantile)),
+  );
+  return (
+    extentTorso >= MIN_WRIST_TRAVEL_TORSO &&
+    topSpeedTorsoPerSec < MIN_SWING_SPEED_TORSO_PER_SEC &&
+    topSpeedTorsoPerSec / extentTorso < MIN_REAL_TIME_EXTENTS_PER_SEC
+  );
 }

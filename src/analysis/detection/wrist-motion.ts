@@ -1,6 +1,6 @@
 import type { BodySeries } from '@/src/analysis/body/body-series';
 import { createRecord } from '@/src/analysis/records';
-import { interpolateGaps } from '@/src/analysis/series/filters';
+import { computeRunningMedian, interpolateGaps } from '@/src/analysis/series/filters';
 import { createSeries, type Series } from '@/src/analysis/series/series';
 import {
   computeLengths,
@@ -14,6 +14,9 @@ import { ARMS, type Arm } from '@/src/analysis/types';
 
 /** Motion blur hides the wrist at its fastest. Interpolation lets such a swing be listed, even if ungraded. */
 const MAX_INTERPOLATED_GAP_MS = 300;
+/** A running median of this radius removes a one-frame detector error, which can be faster than a swing. */
+const OUTLIER_RADIUS_MS = 50;
+const VELOCITY_SMOOTHING_MS = 167;
 
 /** One wrist relative to mid-hip, in torsos and seconds. Running and camera pans do not affect it. */
 export interface ArmMotion {
@@ -33,9 +36,10 @@ export function computeWristMotion({ joints, timeline, localTorsoLength }: BodyS
         offsetsPx.length,
         (index) => offsetsPx[index] / localTorsoLength[index],
       );
-      return interpolateGaps(offsetsTorso, timeline, MAX_INTERPOLATED_GAP_MS);
+      const filteredOffsets = computeRunningMedian(offsetsTorso, timeline, OUTLIER_RADIUS_MS);
+      return interpolateGaps(filteredOffsets, timeline, MAX_INTERPOLATED_GAP_MS);
     });
-    const velocity = mapAxes(position, (axis) => computeRates(axis, timeline));
+    const velocity = mapAxes(position, (axis) => computeRates(axis, timeline, VELOCITY_SMOOTHING_MS));
     return { position, velocity, speed: computeLengths(velocity) };
   });
 }

@@ -3,7 +3,7 @@ import type { Timeline } from './timeline';
 import { computeLengths, mapAxes, type VectorSeries } from './vectors';
 
 /** The time that 5 frames span at 30 fps. A fixed duration gives the same speed at every frame rate. */
-const SPEED_SMOOTHING_MS = (5 * 1000) / 30;
+const SPEED_SMOOTHING_MS = (4 * 1000) / 30;
 /** A mean over a smaller share of the smoothing window is dominated by detector jitter. */
 const MIN_OBSERVED_FRACTION = 0.35;
 
