@@ -98,7 +98,7 @@ function createMidpointJoint(left: Joint, right: Joint): Joint {
 }
 
 /** Adds the bounding box of the joints that reach `MIN_JOINT_CONFIDENCE`. Returns null when none does. */
-export function createPerson(joints: Joints): Person | null {
+function createPerson(joints: Joints): Person | null {
   let left = Infinity;
   let top = Infinity;
   let right = -Infinity;

@@ -1,6 +1,7 @@
 import { FileMode, type File } from 'expo-file-system';
 
 import type { TimedDisplayList } from '@/src/overlay/primitives';
+import { yieldToEventLoop } from '@/src/services/event-loop';
 import { throwIfAborted } from '@/src/services/service-error';
 
 import { encodeDisplayLists } from './display-list-encoder';
@@ -25,7 +26,7 @@ export async function writeDisplayListFile(
     if (chunk.length === DISPLAY_LISTS_PER_CHUNK) {
       writeFile(file, encodeDisplayLists(chunk, stringIndexes), FileMode.Append);
       chunk = [];
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       throwIfAborted(signal);
     }
   }

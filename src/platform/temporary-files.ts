@@ -17,7 +17,7 @@ const VIEW_SHOT_FILE_PREFIX = 'ReactNative-snapshot-image';
 export function createTemporaryUri(fileName: string): string {
   const directory = new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME);
   createDirectory(directory);
-  return new File(directory, fileName).uri;
+  return new File(directory, Paths.basename(fileName)).uri;
 }
 
 export function deleteAllTemporaryFiles(): void {
