@@ -5,7 +5,7 @@ import type { Timeline } from '@/src/analysis/series/timeline';
 import { computeLengths, type VectorSeries } from '@/src/analysis/series/vectors';
 import { computeTorsoVectors, type JointSeries } from './joint-series';
 
-/** The joints whose labels are exchanged together. */
+/** The joints whose labels are exchanged together. No measurement depends on the side of an eye or an ear. */
 const JOINT_GROUPS = [
   ['Shoulder', 'Elbow', 'Wrist'],
   ['Hip', 'Knee', 'Ankle'],

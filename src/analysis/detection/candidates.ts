@@ -9,7 +9,7 @@ const MEDIAN_SPEED_MULTIPLE = 2.5;
 export const MIN_SWING_SPEED_TORSO_PER_SEC = 4;
 /** In a short or busy clip the median is itself a swing speed, so the threshold needs an upper bound. */
 const MAX_THRESHOLD_TORSO_PER_SEC = 5;
-export const MIN_WRIST_TRAVEL_TORSO = 1.4;
+export const MIN_WRIST_TRAVEL_TORSO = 1.3;
 const TRAVEL_WINDOW: TimeWindow = { startMs: -400, endMs: 400 };
 
 /** A peak of wrist speed that is fast and long enough to be part of a swing. */
@@ -18,7 +18,6 @@ export interface Candidate {
   peakMs: number;
   fasterArm: Arm;
   speedTorsoPerSec: number;
-  travelTorso: number;
 }
 
 export function findCandidates(motion: WristMotion, timeline: Timeline): Candidate[] {
@@ -46,7 +45,6 @@ export function findCandidates(motion: WristMotion, timeline: Timeline): Candida
       peakMs: timeline.timesMs[index],
       fasterArm,
       speedTorsoPerSec: speed,
-      travelTorso,
     });
   }
   return candidates;

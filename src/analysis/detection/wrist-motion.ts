@@ -16,6 +16,7 @@ import { ARMS, type Arm } from '@/src/analysis/types';
 const MAX_INTERPOLATED_GAP_MS = 300;
 /** A running median of this radius removes a one-frame detector error, which can be faster than a swing. */
 const OUTLIER_RADIUS_MS = 50;
+/** Longer than the smoothing of the scored speed, which gives one stroke more separate peaks. */
 const VELOCITY_SMOOTHING_MS = 167;
 
 /** One wrist relative to mid-hip, in torsos and seconds. Running and camera pans do not affect it. */

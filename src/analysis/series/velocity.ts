@@ -2,7 +2,7 @@ import { createSeries, type Series } from './series';
 import type { Timeline } from './timeline';
 import { computeLengths, mapAxes, type VectorSeries } from './vectors';
 
-/** The time that 5 frames span at 30 fps. A fixed duration gives the same speed at every frame rate. */
+/** The 4 intervals between 5 frames at 30 fps. A fixed duration gives one speed at every frame rate. */
 const SPEED_SMOOTHING_MS = (4 * 1000) / 30;
 /** A mean over a smaller share of the smoothing window is dominated by detector jitter. */
 const MIN_OBSERVED_FRACTION = 0.35;

@@ -1,0 +1,75 @@
+import { generatePlayerTrack } from '@/test/fixtures/player-track';
+import { analyzeSamples } from './analyze-samples';
+import { trackPlayer } from './analyze-track';
+import { NO_CORRECTIONS } from './types';
+
+function analyzeWithCorrections(track, corrections = {}) {
+  return analyzeSamples(trackPlayer(track), {
+    sessionId: 'session-1',
+    handedHint: 'auto',
+    corrections: { ...NO_CORRECTIONS, ...corrections },
+  });
+}
+
+describe('excluded swings', () => {
+  const track = generatePlayerTrack({ strokes: [{ peakMs: 2000, turnDeg: 30 }, { peakMs: 6000 }] });
+
+  test.each([
+    [2000, true],
+    [2200, true],
+    [2400, false],
+  ])('an excluded time of %i ms sets excluded=%s on the swing at 2000 ms', (timeMs, excluded) => {
+    const { swings } = analyzeWithCorrections(track, { excludedPeakTimesMs: [timeMs] });
+
+    expect(swings).toMatchObject([{ excluded }, { excluded: false }]);
+  });
+
+  test('the summary describes the remaining swings', () => {
+    const { swings, summary } = analyzeWithCorrections(track, { excludedPeakTimesMs: [2000] });
+
+    expect(summary).toMatchObject({ swingCount: 1, medianScore: swings[1].score });
+  });
+});
+
+describe('slow motion', () => {
+  const track = generatePlayerTrack({ fps: 60 });
+  const slowTrack = { ...track, frames: track.frames.map((frame) => ({ ...frame, tMs: frame.tMs * 4 })) };
+
+  test('a suspected clip reports no score', () => {
+    expect(analyzeWithCorrections(slowTrack).summary).toMatchObject({
+      slowMotionSuspected: true,
+      medianScore: null,
+      gradedSwingCount: 0,
+      coaching: [],
+    });
+  });
+
+  test('a stated factor of 1 clears the suspicion', () => {
+    expect(analyzeWithCorrections(slowTrack, { slowMotionFactor: 1 }).summary.slowMotionSuspected).toBe(
+      false,
+    );
+  });
+
+  test('the true factor gives the real-time swing, on the video timeline', () => {
+    const [swing] = analyzeWithCorrections(track).swings;
+
+    expect(analyzeWithCorrections(slowTrack, { slowMotionFactor: 4 }).swings).toEqual([
+      { ...swing, startMs: swing.startMs * 4, peakMs: swing.peakMs * 4, endMs: swing.endMs * 4 },
+    ]);
+  });
+
+  test('an excluded time is on the video timeline', () => {
+    const { swings } = analyzeWithCorrections(slowTrack, {
+      slowMotionFactor: 4,
+      excludedPeakTimesMs: [8000],
+    });
+
+    expect(swings).toMatchObject([{ excluded: true }]);
+  });
+
+  test('a long real-time clip with one swing is not suspected', () => {
+    const longTrack = generatePlayerTrack({ durationMs: 120_000 });
+
+    expect(analyzeWithCorrections(longTrack).summary.slowMotionSuspected).toBe(false);
+  });
+});

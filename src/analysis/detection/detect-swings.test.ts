@@ -1,0 +1,65 @@
+import { clamp } from '@/src/analysis/series/statistics';
+import { createFigureBody } from '@/test/fixtures/stick-figure';
+import { detectSwings } from './detect-swings';
+import { computeWristMotion } from './wrist-motion';
+
+/** Returns the displacement of a sinusoidal movement whose speed is highest at `peakMs`. */
+function computeDisplacement(timeMs, { peakMs, distancePx = 200, durationMs = 300 }) {
+  return (distancePx * (1 + Math.sin(Math.PI * clamp((timeMs - peakMs) / durationMs, -0.5, 0.5)))) / 2;
+}
+
+/** Detects swings in horizontal movements of the right wrist. The torso is 100 px and the head is at y = 360. */
+function detectMovements(movements, { wristY = 450, handedHint = 'auto', isVisible = (_) => true } = {}) {
+  const getPose = (timeMs) => {
+    const x = movements.reduce((sum, movement) => sum + computeDisplacement(timeMs, movement), 600);
+    return { rightWrist: isVisible(timeMs) ? [x, wristY] : null };
+  };
+  const body = createFigureBody(getPose, { durationMs: 4000 });
+  return detectSwings(body, computeWristMotion(body), handedHint);
+}
+
+test('a swing peaks where the wrist is fastest', () => {
+  expect(detectMovements([{ peakMs: 2000 }])).toMatchObject([
+    { peakMs: 2000, type: 'groundstroke', hittingArm: 'right' },
+  ]);
+});
+
+test('a long movement below 4 torsos per second is no swing', () => {
+  expect(detectMovements([{ peakMs: 2000, durationMs: 1000 }])).toEqual([]);
+});
+
+test('a fast movement of one torso is no swing', () => {
+  expect(detectMovements([{ peakMs: 2000, distancePx: 100, durationMs: 100 }])).toEqual([]);
+});
+
+test('a fast backswing is merged into its stroke', () => {
+  const backswing = { peakMs: 1200, distancePx: -200, durationMs: 400 };
+
+  expect(detectMovements([backswing, { peakMs: 2000 }])).toMatchObject([{ peakMs: 2000 }]);
+});
+
+test('two complete strokes 800 ms apart are separate swings', () => {
+  const recovery = { peakMs: 1600, distancePx: -200, durationMs: 500 };
+
+  expect(detectMovements([{ peakMs: 1200 }, recovery, { peakMs: 2000 }])).toMatchObject([
+    { peakMs: 1200 },
+    { peakMs: 2000 },
+  ]);
+});
+
+test('a swing whose wrist is missing for 200 ms around the peak is still detected', () => {
+  const isVisible = (timeMs) => Math.abs(timeMs - 2000) > 100;
+
+  expect(detectMovements([{ peakMs: 2000 }], { isVisible })).toHaveLength(1);
+});
+
+test.each([
+  [0.2, 'groundstroke'],
+  [0.3, 'serve'],
+])('a wrist %d torso above the head makes a %s', (heightTorso, type) => {
+  expect(detectMovements([{ peakMs: 2000 }], { wristY: 360 - 100 * heightTorso })).toMatchObject([{ type }]);
+});
+
+test('handedHint overrides the inferred arm', () => {
+  expect(detectMovements([{ peakMs: 2000 }], { handedHint: 'left' })).toMatchObject([{ hittingArm: 'left' }]);
+});

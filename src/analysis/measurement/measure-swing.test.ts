@@ -1,0 +1,76 @@
+import { computeFrameMetrics } from '@/src/analysis/metrics/frame-metrics';
+import { createDetectedSwing, createFigureBody } from '@/test/fixtures/stick-figure';
+import { measureSwing } from './measure-swing';
+
+function measureFigure(getPose, swingOverrides = {}) {
+  const body = createFigureBody(getPose);
+  return measureSwing(createDetectedSwing(swingOverrides), body, computeFrameMetrics(body));
+}
+
+/** Returns shoulders whose vector from left to right is `(x, y)`. */
+function createShoulders(x, y = 0) {
+  return { leftShoulder: [500 - x / 2, 400 - y / 2], rightShoulder: [500 + x / 2, 400 + y / 2] };
+}
+
+/** Moves at 400 px/s, which is 4 torsos per second. */
+const getMovingWrist = (timeMs) => [100 + 0.4 * timeMs, 500];
+
+test('shoulders that go from full width to minus half their width turn 90 + 30 degrees', () => {
+  const { keyNumbers } = measureFigure((timeMs) => createShoulders(timeMs < 1000 ? 80 : -40));
+
+  expect(keyNumbers.turnDeg).toBeCloseTo(120);
+});
+
+test('peak speed is in torsos per second', () => {
+  const { keyNumbers } = measureFigure((timeMs) => ({ rightWrist: getMovingWrist(timeMs) }));
+
+  expect(keyNumbers.peakSpeedTorsoPerSec).toBeCloseTo(4);
+});
+
+test('a two-handed swing takes its speed from the visible wrist', () => {
+  const { keyNumbers } = measureFigure(
+    (timeMs) => ({ leftWrist: getMovingWrist(timeMs), rightWrist: null }),
+    {
+      racketArms: ['left', 'right'],
+    },
+  );
+
+  expect(keyNumbers.peakSpeedTorsoPerSec).toBeCloseTo(4);
+});
+
+test('trunk share is 1.25 times the ratio of shoulder-line speed to wrist speed', () => {
+  const { measurements } = measureFigure((timeMs) => ({
+    ...createShoulders(80 - 0.08 * timeMs),
+    rightWrist: getMovingWrist(timeMs),
+  }));
+
+  expect(measurements.trunkShare).toBeCloseTo((1.25 * 80) / 400);
+});
+
+test('the finish is the elevation of the higher upper arm', () => {
+  const { keyNumbers } = measureFigure((timeMs) => (timeMs >= 1300 ? { leftElbow: [420, 360] } : {}));
+
+  expect(keyNumbers.finishDeg).toBeCloseTo(135);
+});
+
+describe('serve', () => {
+  const getTiltedShoulders = () => createShoulders(80 * Math.cos(Math.PI / 6), 40);
+
+  test('a hitting shoulder that drops by half the shoulder width is a 30 degree tilt', () => {
+    expect(measureFigure(getTiltedShoulders, { type: 'serve' }).measurements.trophyTiltDeg).toBeCloseTo(30);
+  });
+
+  test('a raised hitting shoulder is no tilt', () => {
+    const { measurements } = measureFigure(getTiltedShoulders, { type: 'serve', hittingArm: 'left' });
+
+    expect(measurements.trophyTiltDeg).toBe(0);
+  });
+
+  test('reach is read at the highest point of the wrist near the peak', () => {
+    const { measurements } = measureFigure((timeMs) => ({ rightWrist: [540, timeMs === 1200 ? 290 : 340] }), {
+      type: 'serve',
+    });
+
+    expect(measurements.reachTorso).toBeCloseTo(0.7);
+  });
+});
