@@ -1,5 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { processColor } from 'react-native';
+import { Circle } from 'react-native-svg';
 
 import { colors } from '@/src/theme/colors';
 
@@ -33,7 +34,8 @@ test('leaves a quarter of the circumference empty for a score of 75', () => {
 
   act(() => jest.advanceTimersByTime(3000));
 
-  expect(screen.getByTestId('ring-fill')).toHaveAnimatedProps({ strokeDashoffset: SMALL_CIRCUMFERENCE / 4 });
+  const [, fill] = screen.UNSAFE_getAllByType(Circle);
+  expect(fill).toHaveAnimatedProps({ strokeDashoffset: SMALL_CIRCUMFERENCE / 4 });
 });
 
 test('selects the colour from the rounded score', () => {

@@ -12,12 +12,13 @@ const ERROR_MESSAGES = {
   'not-analyzed': "Its analysis didn't finish. Go back and analyse the video again.",
   corrupt: 'Its saved results are damaged. Analyse the video again to rebuild it.',
   'newer-format': 'It was saved by a newer version of CourtCoil. Update the app to open it.',
-  'library-failed': 'Close CourtCoil and open it again.',
+  'library-failed': "Your saved sessions didn't load. Try again in a moment.",
 } as const;
 
 /** The loading or error state of a `sessionId` that has no ready session. */
 export function SessionFallback({ sessionId }: { sessionId: string }): ReactElement {
   const cause = useLibraryStore((library) => getFallbackCause(library, sessionId));
+  const loadLibrary = useLibraryStore((library) => library.loadLibrary);
   if (cause === 'loading') return <LoadingState message="Opening your session…" />;
 
   return (
@@ -27,7 +28,11 @@ export function SessionFallback({ sessionId }: { sessionId: string }): ReactElem
       message={ERROR_MESSAGES[cause]}
       testID="session-error"
     >
-      <ActionButton label="Go back" onPress={navigateBack} />
+      {cause === 'library-failed' ? (
+        <ActionButton label="Try again" icon="refresh" onPress={loadLibrary} />
+      ) : (
+        <ActionButton label="Go back" onPress={navigateBack} />
+      )}
     </EmptyState>
   );
 }

@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { renderAsync, screen } from '@testing-library/react-native';
 
 import { createSwing, createUngradedSwing } from '@/test/fixtures/swings';
 
@@ -10,10 +10,10 @@ function getScoreLabels() {
 
 beforeEach(() => jest.useFakeTimers());
 
-test('renders the score and the four components of a groundstroke', () => {
+test('renders the score and the four components of a groundstroke', async () => {
   const components = { turn: 80, legDrive: 60, bodyLed: 92, handSpeed: 50 };
 
-  render(<SwingCard swing={createSwing({ score: 72, components })} />);
+  await renderAsync(<SwingCard swing={createSwing({ score: 72, components })} />);
 
   expect(getScoreLabels()).toEqual([
     'Form score: 72 out of 100',
@@ -24,10 +24,10 @@ test('renders the score and the four components of a groundstroke', () => {
   ]);
 });
 
-test('renders only the five components that contribute to the score of a serve', () => {
+test('renders only the five components that contribute to the score of a serve', async () => {
   const components = { turn: 10, legDrive: 60, bodyLed: 40, handSpeed: 60, trophyTilt: 80, reach: 90 };
 
-  render(<SwingCard swing={createSwing({ type: 'serve', score: 68, components })} />);
+  await renderAsync(<SwingCard swing={createSwing({ type: 'serve', score: 68, components })} />);
 
   expect(getScoreLabels()).toEqual([
     'Form score: 68 out of 100',
@@ -39,17 +39,17 @@ test('renders only the five components that contribute to the score of a serve',
   ]);
 });
 
-test('names the untracked body parts of an ungraded swing', () => {
-  render(<SwingCard swing={createUngradedSwing({ untrackedBodyParts: ['hips', 'legs'] })} />);
+test('names the untracked body parts of an ungraded swing', async () => {
+  await renderAsync(<SwingCard swing={createUngradedSwing({ untrackedBodyParts: ['hips', 'legs'] })} />);
 
   expect(screen.getByText('Ungraded: tracking too weak')).toBeOnTheScreen();
   expect(screen.getByText(/your hips and legs/)).toBeOnTheScreen();
 });
 
-test('renders no component score for an ungraded swing that has some', () => {
+test('renders no component score for an ungraded swing that has some', async () => {
   const components = { turn: 80, legDrive: null, bodyLed: 92, handSpeed: 50 };
 
-  render(<SwingCard swing={createUngradedSwing({ components })} />);
+  await renderAsync(<SwingCard swing={createUngradedSwing({ components })} />);
 
   expect(getScoreLabels()).toEqual([]);
 });
