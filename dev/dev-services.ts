@@ -1,0 +1,23 @@
+import type { Services } from '@/src/services/services';
+import { createFakeOverlayRenderer } from '@/test/fakes/fake-overlay-renderer';
+
+import { systemDialogs } from './dialogs/system-dialogs';
+import { frameSource } from './media/frame-source';
+import { poseEstimator } from './media/pose-estimator';
+import { thumbnailGenerator } from './media/thumbnail-generator';
+import { videoPicker } from './picker/video-picker';
+import { registerBlob } from './storage/blob-registry';
+import { fileStorage } from './storage/file-storage';
+import { keyValueStorage } from './storage/key-value-storage';
+
+export const devServices: Services = {
+  fileStorage,
+  frameSource,
+  keyValueStorage,
+  overlayRenderer: createFakeOverlayRenderer((uri, bytes) => registerBlob(new Blob([bytes.slice()]), uri)),
+  poseEstimator,
+  systemDialogs,
+  thumbnailGenerator,
+  videoPicker,
+  generateUuid: () => crypto.randomUUID(),
+};
