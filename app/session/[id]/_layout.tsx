@@ -9,6 +9,8 @@ import { colors } from '@/src/theme/colors';
 const SCREEN_OPTIONS: BottomTabNavigationOptions = {
   headerShown: false,
   tabBarPosition: 'top',
+  // The scenes are transparent over one gradient, and the fade leaves each inactive scene at opacity 0.
+  animation: 'fade',
   sceneStyle: { backgroundColor: colors.transparent },
 };
 

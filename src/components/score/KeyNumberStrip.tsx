@@ -31,8 +31,8 @@ export function KeyNumberStrip({ keyNumbers }: { keyNumbers: KeyNumbers }): Reac
         >
           <IconBadge {...KEY_NUMBER_BADGES[name]} size={44} />
           <Text style={styles.value}>{formatKeyNumber(name, keyNumbers[name])}</Text>
-          <Text style={styles.label}>{KEY_NUMBER_LABELS[name]}</Text>
           <Text style={styles.caption}>{KEY_NUMBER_CAPTIONS[name]}</Text>
+          <Text style={styles.label}>{KEY_NUMBER_LABELS[name]}</Text>
         </View>
       ))}
     </View>
@@ -41,8 +41,8 @@ export function KeyNumberStrip({ keyNumbers }: { keyNumbers: KeyNumbers }): Reac
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.lg },
-  column: { alignItems: 'center' },
+  column: { alignItems: 'center', paddingHorizontal: spacing.xs },
   value: { ...textStyles.numberSmall, marginTop: spacing.sm },
-  label: { ...textStyles.caption, color: colors.textPrimary, textAlign: 'center' },
+  label: { ...textStyles.caption, marginTop: spacing.xs, color: colors.textPrimary, textAlign: 'center' },
   caption: { ...textStyles.caption, textAlign: 'center' },
 });

@@ -12,7 +12,7 @@ import { ConcentricRings } from './ConcentricRings';
 const SIZES = {
   large: { diameter: 158, strokeWidth: 12, textStyle: textStyles.numberLarge },
   medium: { diameter: 76, strokeWidth: 7, textStyle: textStyles.numberMedium },
-  small: { diameter: 44, strokeWidth: 4, textStyle: textStyles.cardTitle },
+  small: { diameter: 44, strokeWidth: 4, textStyle: textStyles.bodyStrong },
 } as const;
 
 interface ScoreRingProps {

@@ -9,7 +9,7 @@ export function NoSwingsState(): ReactElement {
     <EmptyState
       icon="tennisball"
       title="No swings found"
-      message="We saw you, but no full stroke. Film a few groundstrokes from the side, with your whole body in frame."
+      message="Film a few full groundstrokes from the side, with your whole body in frame."
       testID="no-swings"
     >
       <ActionButton label="Go to Home" icon="home" onPress={() => router.dismissTo('/')} />
