@@ -5,7 +5,7 @@ import type { Swing } from '@/src/analysis/types';
 import { buildDisplayList, type DisplayListOptions } from './build-display-list';
 import type { DisplayList, TimedDisplayList } from './primitives';
 
-/** Limits how long a stale pose is drawn. Exceeds the 267 ms between samples at 60 Hz in 16x slow motion. */
+/** Limits how long a stale pose is drawn. The overlay stays continuous at frame rates down to 4 fps. */
 const MAX_SAMPLE_DURATION_MS = 300;
 
 type ReadoutOptions = Pick<DisplayListOptions, 'includeReadout'>;
