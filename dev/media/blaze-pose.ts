@@ -10,6 +10,7 @@ declare const Pose: typeof import('@mediapipe/pose').Pose;
 
 const MAX_INPUT_DIMENSION = 1280;
 
+const webGlTestCanvas = document.createElement('canvas');
 const inputCanvas = document.createElement('canvas');
 const model = new Pose({ locateFile: (fileName) => `/static/pose/${fileName}` });
 // The package's `Options` type omits `useCpuInference`.
@@ -20,6 +21,9 @@ let previousFrame: { videoUri: string; tMs: number } | undefined;
 
 /** Runs BlazePose, which finds at most one person. The first call loads the model. */
 export async function runBlazePose({ videoUri, videoSample }: DecodedFrame, tMs: number): Promise<Person[]> {
+  // Without WebGL, the package calls `window.alert` on every frame.
+  if (!webGlTestCanvas.getContext('webgl2')) throw new Error('BlazePose requires WebGL 2');
+
   // The model tracks the person between frames and requires increasing timestamps.
   if (previousFrame && (videoUri !== previousFrame.videoUri || tMs <= previousFrame.tMs)) model.reset();
   previousFrame = { videoUri, tMs };
