@@ -10,21 +10,21 @@ export const FILMING_TIPS: readonly FilmingTip[] = [
   {
     icon: 'phone-landscape',
     title: 'Film from the side',
-    description: 'Prop the phone at hip height, in line with the baseline.',
+    description: 'Prop the phone up at hip height.',
   },
   {
     icon: 'body',
     title: 'Whole body in frame',
-    description: 'Leave room for your feet and for your arm at full stretch.',
+    description: 'Leave room for a full stretch.',
   },
   {
     icon: 'sunny',
     title: 'Use good light',
-    description: 'Keep the sun behind the phone, so that you stand out.',
+    description: 'Keep the sun behind the phone.',
   },
   {
     icon: 'tennisball',
     title: 'A few clean groundstrokes',
-    description: 'Four or five full swings tell you more than a long rally.',
+    description: 'Five full swings beat a long rally.',
   },
 ];

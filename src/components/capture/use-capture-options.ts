@@ -32,7 +32,7 @@ export function useCaptureOptions(): CaptureOption[] {
       id: 'import',
       icon: 'images',
       title: 'Import',
-      description: 'Pick a clip of up to 5 minutes',
+      description: 'Use a clip up to 5 minutes long',
       startCapture: startImport,
     },
   ];

@@ -22,7 +22,7 @@ export function EmptyHome(): ReactElement {
             Grade your first swings
           </Text>
           <Text style={textStyles.body}>
-            Get a score for every stroke and see what to practise. Your video stays on this phone.
+            Get a score for every stroke and see what to practise, all on your phone.
           </Text>
         </View>
       </Panel>

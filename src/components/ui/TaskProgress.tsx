@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
   title: { ...textStyles.stackTitle, textAlign: 'center' },
   body: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl },
-  thumbnail: { width: '100%', aspectRatio: 4 / 3, alignItems: 'center', justifyContent: 'center' },
+  thumbnail: { width: '100%', aspectRatio: 16 / 9, alignItems: 'center', justifyContent: 'center' },
   fittedImage: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   progress: { alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg },
   status: { ...textStyles.bodyStrong, fontVariant: ['tabular-nums'], textAlign: 'center' },
