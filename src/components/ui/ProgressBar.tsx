@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { applyOpacity, colors } from '@/src/theme/colors';
 import { radii } from '@/src/theme/layout';
 import { durationsMs } from '@/src/theme/motion';
+
+/** Frequent updates restart the animation, so an easing with a slow start would lag behind `fraction`. */
+const FILL_TIMING = { duration: durationsMs.medium, easing: Easing.out(Easing.quad) };
 
 interface ProgressBarProps {
   /** The filled share, from 0 to 1. */
@@ -26,7 +29,7 @@ export function ProgressBar({
 }: ProgressBarProps): ReactElement {
   const percentage = fraction * 100;
   const fillStyle = useAnimatedStyle(() => ({
-    width: withTiming(`${percentage}%` as const, { duration: durationsMs.medium }),
+    width: withTiming(`${percentage}%` as const, FILL_TIMING),
   }));
 
   return (
