@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View, type PressableProps } from 'react-native';
+
+import { ScoreRing } from '@/src/components/score/ScoreRing';
+import { Panel } from '@/src/components/ui/Panel';
+import { TouchTarget } from '@/src/components/ui/TouchTarget';
+import { formatDateAndTime } from '@/src/format/sessions';
+import { formatGradedCount } from '@/src/format/swings';
+import { formatDuration } from '@/src/format/time';
+import type { Session } from '@/src/storage/session-schema';
+import { colors } from '@/src/theme/colors';
+import { spacing } from '@/src/theme/layout';
+import { textStyles } from '@/src/theme/typography';
+
+import { SessionThumbnail } from './SessionThumbnail';
+
+type SecondaryActionProps = Pick<
+  PressableProps,
+  'onLongPress' | 'accessibilityActions' | 'onAccessibilityAction'
+>;
+
+interface SessionListItemProps extends SecondaryActionProps {
+  session: Session;
+  onPress: () => void;
+}
+
+export function SessionListItem({ session, ...targetProps }: SessionListItemProps): ReactElement {
+  return (
+    <TouchTarget {...targetProps} testID="session-list-item">
+      <Panel variant="opaque" style={styles.panel}>
+        <SessionThumbnail session={session} />
+        <View style={styles.text}>
+          <Text numberOfLines={1} style={textStyles.cardTitle}>
+            {session.name}
+          </Text>
+          <Text style={textStyles.caption}>
+            {formatDateAndTime(session.createdAt)} · {formatDuration(session.durationMs)}
+          </Text>
+          <Text style={[textStyles.label, session.status !== 'ready' && styles.unfinishedResult]}>
+            {formatResult(session)}
+          </Text>
+        </View>
+        <ScoreRing score={session.medianScore} size="small" />
+      </Panel>
+    </TouchTarget>
+  );
+}
+
+function formatResult(session: Session): string {
+  if (session.status !== 'ready') return 'Tap to finish analysing';
+  return session.swingCount === 0 ? 'No swings found' : formatGradedCount(session);
+}
+
+const styles = StyleSheet.create({
+  panel: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  text: { flex: 1, gap: 2 },
+  unfinishedResult: { color: colors.warning },
+});
