@@ -1,0 +1,51 @@
+import { mirrorTrack } from '@/test/fixtures/track-transforms';
+import { collectMatches, evaluateClip, evaluateVariant, type ClipResult } from './clip-result';
+import type { FootageClip, MocapClip } from './dataset';
+import { computeArmAccuracy, computePrecision, computeRecall, computeShare } from './measures';
+import { projectNoisyClip, type CameraOptions } from './projection';
+import { computeScoreError } from './score-errors';
+import { createRow, type Row } from './table';
+
+const CAMERAS: Record<string, CameraOptions> = {
+  'Back view': { azimuthDeg: 180 },
+  '30 degrees toward the net': { azimuthDeg: 30 },
+  '30 degrees away from the net': { azimuthDeg: -30 },
+  'Camera at 4.5 m': { distanceM: 4.5 },
+  'Camera at 12 m': { distanceM: 12 },
+  'Camera at 24 fps': { fps: 24 },
+};
+
+function createLeftHandedClip(clip: MocapClip): MocapClip {
+  return {
+    ...clip,
+    track: mirrorTrack(clip.track),
+    swings: clip.swings.map((swing) => ({ ...swing, hittingArm: 'left' })),
+  };
+}
+
+function buildCameraRows(name: string, results: ClipResult<MocapClip>[]): Row[] {
+  return [
+    createRow(`${name}: precision`, computePrecision(results), 'share'),
+    createRow(`${name}: recall`, computeRecall(results), 'share'),
+    createRow(`${name}: hitting arm`, computeArmAccuracy(results), 'share'),
+    createRow(`${name}: score error`, computeScoreError(results), 'points'),
+  ];
+}
+
+function buildFootageRows(clips: FootageClip[]): Row[] {
+  const sideOnMatches = collectMatches(clips.filter(({ view }) => view === 'side').map(evaluateClip));
+  const gradedShare = computeShare(sideOnMatches, ({ swing }) => swing.graded);
+  return [createRow('Footage: side-on swings graded', gradedShare, 'share')];
+}
+
+/** Returns the rows without a target, which show how the analysis transfers to other cameras. */
+export function buildInformationalRows(footageClips: FootageClip[], mocapClips: MocapClip[]): Row[] {
+  return [
+    ...buildFootageRows(footageClips.filter(({ slowMotion }) => !slowMotion)),
+    ...buildCameraRows('Left-hander', mocapClips.map(createLeftHandedClip).map(evaluateClip)),
+    ...Object.entries(CAMERAS).flatMap(([name, options]) => {
+      const results = evaluateVariant(mocapClips, (clip) => projectNoisyClip(clip, options));
+      return buildCameraRows(name, results);
+    }),
+  ];
+}
