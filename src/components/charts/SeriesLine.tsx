@@ -1,0 +1,51 @@
+import { LinearGradient, vec } from '@shopify/react-native-skia';
+import { useMemo, type ReactElement } from 'react';
+import { Area, Line, Scatter, type ChartBounds, type PointsArray } from 'victory-native';
+
+import { applyOpacity } from '@/src/theme/colors';
+
+import type { ChartModel, ChartScales, ChartSeries } from './chart-model';
+import { downsampleSeries, findIsolatedPoints, type ChartPoint } from './downsample';
+
+/** Divided between the series of a chart, because their areas overlap. */
+const AREA_OPACITY = 0.3;
+
+interface SeriesLineProps extends ChartScales {
+  model: ChartModel;
+  series: ChartSeries;
+  bounds: ChartBounds;
+}
+
+/** The Skia nodes of one series: its area, line and dots. */
+export function SeriesLine({ model, series, bounds, xScale, yScale }: SeriesLineProps): ReactElement {
+  const { xValues, lineWidth, dotRadius } = model;
+  const { color, yValues } = series;
+  const pixelCount = Math.floor(bounds.right - bounds.left);
+  const points = useMemo(
+    () => downsampleSeries(xValues, yValues, pixelCount),
+    [xValues, yValues, pixelCount],
+  );
+  const dots =
+    dotRadius === undefined
+      ? findIsolatedPoints(points)
+      : Array.from(xValues, (x, index) => ({ x, y: yValues[index] }));
+
+  function projectPoint({ x, y }: ChartPoint): PointsArray[number] {
+    return { x: xScale(x), xValue: x, y: y === null ? null : yScale(y), yValue: y };
+  }
+  const linePoints = points.map(projectPoint);
+
+  return (
+    <>
+      <Area points={linePoints} y0={bounds.bottom}>
+        <LinearGradient
+          start={vec(0, bounds.top)}
+          end={vec(0, bounds.bottom)}
+          colors={[applyOpacity(color, AREA_OPACITY / model.series.length), applyOpacity(color, 0)]}
+        />
+      </Area>
+      <Line points={linePoints} color={color} strokeWidth={lineWidth} strokeCap="round" strokeJoin="round" />
+      <Scatter points={dots.map(projectPoint)} color={color} radius={dotRadius ?? lineWidth} style="fill" />
+    </>
+  );
+}
