@@ -14,10 +14,14 @@ function listCoaching(medians) {
 }
 
 test('a strength starts at 70 and a focus item below 50', () => {
-  expect(listCoaching({ turn: 70, legDrive: 69.9, bodyLed: 50, handSpeed: 49.9 })).toEqual([
+  expect(listCoaching({ turn: 70, legDrive: 69.4, bodyLed: 50, handSpeed: 49.4 })).toEqual([
     'strength turn',
     'focus handSpeed',
   ]);
+});
+
+test('applies the thresholds to the rounded median', () => {
+  expect(listCoaching({ legDrive: 69.6, handSpeed: 49.6 })).toEqual(['strength legDrive']);
 });
 
 test('lists the three highest strengths, highest first', () => {

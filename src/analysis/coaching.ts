@@ -1,10 +1,13 @@
 import { COMPONENT_NAMES, type CoachingItem, type ComponentMedians, type ComponentName } from './types';
 
-/** A component whose median is at least this is a strength. */
+/** A component whose rounded median is at least this is a strength. */
 export const STRENGTH_THRESHOLD = 70;
-/** A component whose median is below this is a focus item. */
+/** A component whose rounded median is below this is a focus item. */
 export const FOCUS_THRESHOLD = 50;
 const MAX_ITEMS_PER_KIND = 3;
+
+export const NO_GRADED_SWINGS_MESSAGE =
+  'Not enough clear tracking. Film from the side with your whole body in frame.';
 
 export const COACHING_TEMPLATES: Record<ComponentName, Record<CoachingItem['kind'], string>> = {
   turn: {
@@ -39,6 +42,20 @@ export const COACHING_TEMPLATES: Record<ComponentName, Record<CoachingItem['kind
   },
 };
 
+/** For the lowest component of a session without a focus item. It may score well, so these name no fault. */
+const NEXT_STEP_TEMPLATES: Record<ComponentName, string> = {
+  turn: 'Start your turn as soon as you read the ball, and keep your shoulders going all the way to the finish.',
+  legDrive: 'Sit a little lower as you load, and time your push so that you are rising as you meet the ball.',
+  bodyLed: 'Let your hips and chest start the swing a moment earlier, and keep your arm loose as it follows.',
+  handSpeed:
+    'Stay relaxed in the backswing and save your fastest moment for the ball, then keep swinging through it.',
+  trophyTilt:
+    'Hold your tossing arm up a beat longer, so that your shoulders stay tilted until you drive up.',
+  reach: 'Keep your head up and meet the ball at the very top of your reach, before it has time to drop.',
+};
+
+export type Advice = Pick<CoachingItem, 'component' | 'text'>;
+
 interface RankedComponent {
   component: ComponentName;
   median: number;
@@ -58,15 +75,24 @@ function createItems(kind: CoachingItem['kind'], components: RankedComponent[]):
     .map(({ component }) => ({ kind, component, text: COACHING_TEMPLATES[component][kind] }));
 }
 
-/** Returns the strengths, highest first, then the focus items, lowest first. */
+/**
+ * Returns the strengths, highest first, then the focus items, lowest first. The thresholds apply to a median as
+ * every screen displays it, rounded to an integer: 49.6 is displayed as 50, so it is not a focus item.
+ */
 export function buildCoaching(medians: ComponentMedians): CoachingItem[] {
   const components = rankComponents(medians);
-  const strengths = components.filter(({ median }) => median >= STRENGTH_THRESHOLD).reverse();
-  const weaknesses = components.filter(({ median }) => median < FOCUS_THRESHOLD);
+  const strengths = components.filter(({ median }) => Math.round(median) >= STRENGTH_THRESHOLD).reverse();
+  const weaknesses = components.filter(({ median }) => Math.round(median) < FOCUS_THRESHOLD);
   return [...createItems('strength', strengths), ...createItems('focus', weaknesses)];
 }
 
-/** Returns the next step for a session that has no focus item, or null when no component was measured. */
+/** Returns null when no component was measured. */
 export function findLowestComponent(medians: ComponentMedians): ComponentName | null {
   return rankComponents(medians)[0]?.component ?? null;
+}
+
+/** Returns the advice for a session that has no focus item, or null when no component was measured. */
+export function buildNextStep(medians: ComponentMedians): Advice | null {
+  const component = findLowestComponent(medians);
+  return component && { component, text: NEXT_STEP_TEMPLATES[component] };
 }
