@@ -1,5 +1,5 @@
 import { getFrameSample, type SessionSamples } from '@/src/analysis/frame-samples';
-import { findSampleIndex, getSampleTimeMs } from '@/src/analysis/joint-samples';
+import { findSampleIndex, getSampleTimeMs, type JointSamples } from '@/src/analysis/joint-samples';
 import type { Swing } from '@/src/analysis/types';
 
 import { buildDisplayList, type DisplayListOptions } from './build-display-list';
@@ -31,11 +31,24 @@ export function buildDisplayListAtTime(
   timeMs: number,
   options: ReadoutOptions,
 ): DisplayList {
+  const frameIndex = findDrawnFrameIndex(samples, timeMs);
+  return frameIndex === null ? [] : buildFrameDisplayList(samples, swings, frameIndex, options);
+}
+
+/** Returns the index of the sample that is drawn at the playback position `timeMs`, or null. */
+export function findDrawnFrameIndex(samples: JointSamples, timeMs: number): number | null {
   // Sample times are rounded, so the frame presented at 66.67 ms has the sample at 67 ms.
   const roundedTimeMs = Math.round(timeMs);
   const frameIndex = findSampleIndex(samples, roundedTimeMs);
-  if (frameIndex === -1 || roundedTimeMs >= getSampleEndMs(samples, frameIndex)) return [];
-  return buildFrameDisplayList(samples, swings, frameIndex, options);
+  return frameIndex === -1 || roundedTimeMs >= getSampleEndMs(samples, frameIndex) ? null : frameIndex;
+}
+
+/** Returns the sample timestamp that is closest to `timeMs`. `samples` has at least one frame. */
+export function findNearestSampleTimeMs(samples: JointSamples, timeMs: number): number {
+  const previousIndex = Math.max(findSampleIndex(samples, timeMs), 0);
+  const previousMs = getSampleTimeMs(samples, previousIndex);
+  const nextMs = getSampleTimeMs(samples, Math.min(previousIndex + 1, samples.frameCount - 1));
+  return timeMs - previousMs <= nextMs - timeMs ? previousMs : nextMs;
 }
 
 /** Returns the non-excluded swing whose window contains `timeMs`. Where windows overlap, the nearest peak decides. */
@@ -48,7 +61,7 @@ export function findSwingAtTime(swings: readonly Swing[], timeMs: number): Swing
 }
 
 /** A sample is drawn until the next sample, for at most `MAX_SAMPLE_DURATION_MS`. The result is exclusive. */
-function getSampleEndMs(samples: SessionSamples, frameIndex: number): number {
+function getSampleEndMs(samples: JointSamples, frameIndex: number): number {
   const expiryMs = getSampleTimeMs(samples, frameIndex) + MAX_SAMPLE_DURATION_MS;
   const isLastSample = frameIndex === samples.frameCount - 1;
   return isLastSample ? expiryMs : Math.min(expiryMs, getSampleTimeMs(samples, frameIndex + 1));

@@ -8,3 +8,6 @@ jest.mock('react-native/Libraries/Modal/Modal', () => ({
   __esModule: true,
   default: jest.requireActual('./MockModal').MockModal,
 }));
+
+// jest-expo has no native VideoPlayer class, so the real module throws on import.
+jest.mock('expo-video', () => jest.requireActual('@/test/fakes/native/expo-video'));

@@ -28,9 +28,15 @@ export default function SessionLayout(): ReactElement {
           name="index"
           options={{ title: 'Overview', tabBarButtonTestID: 'session-tab-overview' }}
         />
+        <Tabs.Screen name="video" options={{ title: 'Video', tabBarButtonTestID: 'session-tab-video' }} />
+        <Tabs.Screen name="charts" options={{ title: 'Charts', tabBarButtonTestID: 'session-tab-charts' }} />
         <Tabs.Screen
           name="strokes"
           options={{ title: 'Strokes', tabBarButtonTestID: 'session-tab-strokes' }}
+        />
+        <Tabs.Screen
+          name="coaching"
+          options={{ title: 'Coaching', tabBarButtonTestID: 'session-tab-coaching' }}
         />
       </Tabs>
     </SessionScreen>

@@ -13,7 +13,7 @@ beforeEach(() => jest.useFakeTimers());
 test('renders the score and the four components of a groundstroke', async () => {
   const components = { turn: 80, legDrive: 60, bodyLed: 92, handSpeed: 50 };
 
-  await renderAsync(<SwingCard swing={createSwing({ score: 72, components })} />);
+  await renderAsync(<SwingCard swing={createSwing({ score: 72, components })} onPress={jest.fn()} />);
 
   expect(getScoreLabels()).toEqual([
     'Form score: 72 out of 100',
@@ -27,7 +27,9 @@ test('renders the score and the four components of a groundstroke', async () => 
 test('renders only the five components that contribute to the score of a serve', async () => {
   const components = { turn: 10, legDrive: 60, bodyLed: 40, handSpeed: 60, trophyTilt: 80, reach: 90 };
 
-  await renderAsync(<SwingCard swing={createSwing({ type: 'serve', score: 68, components })} />);
+  await renderAsync(
+    <SwingCard swing={createSwing({ type: 'serve', score: 68, components })} onPress={jest.fn()} />,
+  );
 
   expect(getScoreLabels()).toEqual([
     'Form score: 68 out of 100',
@@ -40,7 +42,9 @@ test('renders only the five components that contribute to the score of a serve',
 });
 
 test('names the untracked body parts of an ungraded swing', async () => {
-  await renderAsync(<SwingCard swing={createUngradedSwing({ untrackedBodyParts: ['hips', 'legs'] })} />);
+  await renderAsync(
+    <SwingCard swing={createUngradedSwing({ untrackedBodyParts: ['hips', 'legs'] })} onPress={jest.fn()} />,
+  );
 
   expect(screen.getByText('Ungraded: tracking too weak')).toBeOnTheScreen();
   expect(screen.getByText(/your hips and legs/)).toBeOnTheScreen();
@@ -49,7 +53,7 @@ test('names the untracked body parts of an ungraded swing', async () => {
 test('renders no component score for an ungraded swing that has some', async () => {
   const components = { turn: 80, legDrive: null, bodyLed: 92, handSpeed: 50 };
 
-  await renderAsync(<SwingCard swing={createUngradedSwing({ components })} />);
+  await renderAsync(<SwingCard swing={createUngradedSwing({ components })} onPress={jest.fn()} />);
 
   expect(getScoreLabels()).toEqual([]);
 });

@@ -7,6 +7,7 @@ import { NoSwingsState } from '@/src/components/session/NoSwingsState';
 import { useTabContentStyle } from '@/src/components/session/use-tab-content-style';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { LoadingState } from '@/src/components/ui/LoadingState';
+import { openVideoAt } from '@/src/components/video/seek-request';
 import { useSwings } from '@/src/hooks/use-session-data';
 import type { Session } from '@/src/storage/session-schema';
 import { durationsMs, ROW_STAGGER_MS } from '@/src/theme/motion';
@@ -35,7 +36,7 @@ export function SwingList({ session }: { session: Session }): ReactElement {
   return (
     <FlatList
       data={swings.value.filter((swing) => !swing.excluded)}
-      renderItem={renderSwingRow}
+      renderItem={(row) => renderSwingRow(session.id, row)}
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={7}
       contentContainerStyle={contentStyle}
@@ -45,11 +46,12 @@ export function SwingList({ session }: { session: Session }): ReactElement {
 }
 
 /** Only the initial rows fade in, because the others mount while the list scrolls. */
-function renderSwingRow({ item, index }: ListRenderItemInfo<Swing>): ReactElement {
-  if (index >= INITIAL_ROW_COUNT) return <SwingCard swing={item} />;
+function renderSwingRow(sessionId: string, { item, index }: ListRenderItemInfo<Swing>): ReactElement {
+  const card = <SwingCard swing={item} onPress={() => openVideoAt(sessionId, item.peakMs)} />;
+  if (index >= INITIAL_ROW_COUNT) return card;
   return (
     <Animated.View entering={FadeIn.duration(durationsMs.medium).delay(index * ROW_STAGGER_MS)}>
-      <SwingCard swing={item} />
+      {card}
     </Animated.View>
   );
 }

@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, Text, useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useTabContentStyle } from '@/src/components/session/use-tab-content-style';
+import { ActionButton } from '@/src/components/ui/ActionButton';
+import { EmptyState } from '@/src/components/ui/EmptyState';
+import { Panel } from '@/src/components/ui/Panel';
+import { useServices } from '@/src/services/services-context';
+import type { Session } from '@/src/storage/session-schema';
+import { colors } from '@/src/theme/colors';
+import { spacing } from '@/src/theme/layout';
+import { textStyles } from '@/src/theme/typography';
+
+import { CurrentSwingPanel } from './CurrentSwingPanel';
+import { FrameReadout } from './FrameReadout';
+import { PlaybackControls } from './PlaybackControls';
+import { useSeekRequest } from './seek-request';
+import { SkeletonVideo, type VideoAnalysis } from './SkeletonVideo';
+import { usePlayback } from './use-playback';
+
+/** A fraction of the window's height that keeps the controls visible below a portrait clip. */
+const MAX_VIDEO_HEIGHT_FRACTION = 0.45;
+
+interface VideoReviewProps {
+  session: Session;
+  /** Null when the stored samples or swings are unreadable. */
+  analysis: VideoAnalysis | null;
+  onRetry: () => void;
+}
+
+/** The video stays fixed while the controls and values scroll below it. */
+export function VideoReview({ session, analysis, onRetry }: VideoReviewProps): ReactElement {
+  const { fileStorage } = useServices();
+  const { player, playback } = usePlayback(fileStorage.getUri(session.videoPath), {
+    durationMs: session.durationMs,
+    samples: analysis?.samples ?? null,
+  });
+  useSeekRequest(playback);
+  const hasFailed = useStore(playback, ({ status }) => status === 'failed');
+  const windowSize = useWindowDimensions();
+  const contentStyle = useTabContentStyle();
+
+  if (hasFailed) {
+    return (
+      <EmptyState
+        icon="videocam-off"
+        title="We couldn't play this video"
+        message="Your scores are safe. Try again, and if it still won't play, import the clip again."
+        testID="video-error"
+      >
+        <ActionButton label="Try again" icon="refresh" onPress={onRetry} />
+      </EmptyState>
+    );
+  }
+
+  const swings = analysis?.swings.filter((swing) => !swing.excluded) ?? [];
+  const videoWidth = windowSize.width - 2 * spacing.lg;
+  const videoHeight = Math.min(
+    (videoWidth * session.height) / session.width,
+    windowSize.height * MAX_VIDEO_HEIGHT_FRACTION,
+  );
+
+  return (
+    <>
+      <SkeletonVideo
+        player={player}
+        playback={playback}
+        analysis={analysis}
+        style={[styles.video, { height: videoHeight }]}
+      />
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={[contentStyle, styles.content]}>
+        <PlaybackControls
+          playback={playback}
+          range={{ startMs: 0, endMs: session.durationMs }}
+          markers={swings}
+        />
+        {analysis ? (
+          <>
+            <CurrentSwingPanel playback={playback} swings={swings} />
+            <Panel style={styles.readout}>
+              <FrameReadout playback={playback} samples={analysis.samples} />
+            </Panel>
+          </>
+        ) : (
+          <Panel accessible color={colors.warning} style={styles.warning} testID="skeleton-error">
+            <Text style={textStyles.cardTitle}>{"We couldn't load the skeleton"}</Text>
+            <Text style={textStyles.body}>
+              You can still watch the clip. Import it again to rebuild the tracking.
+            </Text>
+          </Panel>
+        )}
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  video: { marginTop: spacing.lg, marginHorizontal: spacing.lg, marginBottom: spacing.xs },
+  content: { paddingTop: spacing.sm },
+  readout: { paddingVertical: spacing.sm },
+  warning: { gap: spacing.xs },
+});

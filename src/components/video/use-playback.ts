@@ -1,0 +1,44 @@
+import { useIsFocused } from 'expo-router';
+import { useVideoPlayer, type VideoPlayer } from 'expo-video';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { createPlaybackStore, type PlaybackStore, type PlaybackTimeline } from './playback-store';
+
+/**
+ * Creates a player and its controller, and pauses them when the route or the app loses focus.
+ * The controller is created once, so a component that changes its video needs a new `key`.
+ */
+export function usePlayback(
+  videoUri: string,
+  timeline: PlaybackTimeline,
+): { player: VideoPlayer; playback: PlaybackStore } {
+  const player = useVideoPlayer(videoUri, configurePlayer);
+  const [playback] = useState(() => createPlaybackStore(player, timeline));
+  const isFocused = useIsFocused();
+
+  useEffect(() => playback.getState().subscribeToPlayer(), [playback]);
+
+  // A `useFocusEffect` cleanup would also run on unmount, when the released player throws on every call.
+  useEffect(() => {
+    if (!isFocused) playback.getState().pause();
+  }, [isFocused, playback]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') playback.getState().pause();
+    });
+    return () => subscription.remove();
+  }, [playback]);
+
+  return { player, playback };
+}
+
+function configurePlayer(player: VideoPlayer): void {
+  // The default mode stops the audio of other apps.
+  player.audioMixingMode = 'mixWithOthers';
+  // AirPlay would move the video to another display, without the skeleton.
+  player.allowsExternalPlayback = false;
+  // The default differs between iOS and Android.
+  player.preservesPitch = true;
+}

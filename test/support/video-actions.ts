@@ -1,0 +1,46 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { Path } from 'react-native-svg';
+
+import { TRACK_INSET } from '@/src/components/video/scrubber-scale';
+import type { FakeVideoPlayer } from '@/test/fakes/native/video-player';
+
+import { advanceTime } from './render-app';
+
+const TRACK_WIDTH = 300;
+
+/** Returns the mounted player, also while its tab is hidden. */
+export function getVideoPlayer(): FakeVideoPlayer {
+  return screen.getByTestId('video-view', { includeHiddenElements: true }).props.player;
+}
+
+/** Loads the mounted player and lays out its scrubber. */
+export async function loadVideo(durationMs: number) {
+  getVideoPlayer().completeLoad(durationMs);
+  const layout = { width: TRACK_WIDTH + 2 * TRACK_INSET };
+  fireEvent(screen.getByTestId('scrubber'), 'layout', { nativeEvent: { layout } });
+  await advanceTime(0);
+}
+
+/** `fraction` is 0 at the start of the track and 1 at its end. */
+export async function tapScrubber(fraction: number) {
+  const x = TRACK_INSET + fraction * TRACK_WIDTH;
+  await act(async () => fireGestureHandler(getByGestureTestId('scrubber-tap'), [{ x }]));
+}
+
+export async function dragScrubber(fraction: number, finalState: State = State.END) {
+  const x = TRACK_INSET + fraction * TRACK_WIDTH;
+  const events = [{ state: State.BEGAN }, { state: State.ACTIVE }, { x }, { state: finalState, x }];
+  await act(async () => fireGestureHandler(getByGestureTestId('scrubber-pan'), events));
+}
+
+/** Returns the end points of the drawn bones, in pixels of the frame. */
+export function getSkeletonPoints() {
+  return screen
+    .getByTestId('skeleton-overlay')
+    .findAllByType(Path)
+    .filter(({ props }) => props.fill === 'none')
+    .flatMap(({ props }) => [...props.d.matchAll(/[ML](\S+) ([\d.-]+)/g)])
+    .map(([, x, y]) => ({ x: Number(x), y: Number(y) }));
+}
