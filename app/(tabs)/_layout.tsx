@@ -8,6 +8,12 @@ import { Icon } from '@/src/components/ui/Icon';
 import { useBottomSheet } from '@/src/components/ui/use-bottom-sheet';
 import { useLibraryStore } from '@/src/hooks/use-stores';
 
+const TABS = [
+  { name: 'index', title: 'Home', icon: 'home' },
+  { name: 'library', title: 'Library', icon: 'albums' },
+  { name: 'compare', title: 'Compare', icon: 'git-compare' },
+] as const;
+
 export default function TabsLayout(): ReactElement {
   const captureSheet = useBottomSheet();
   // Loading the library deletes temporary files, so no capture may start before it has finished.
@@ -16,14 +22,17 @@ export default function TabsLayout(): ReactElement {
   return (
     <>
       <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <FloatingTabBar {...props} />}>
-        <Tabs.Screen
-          name="index"
-          options={{
-            title: 'Home',
-            tabBarButtonTestID: 'tab-home',
-            tabBarIcon: ({ color, size }) => <Icon name="home" color={color} size={size} />,
-          }}
-        />
+        {TABS.map(({ name, title, icon }) => (
+          <Tabs.Screen
+            key={name}
+            name={name}
+            options={{
+              title,
+              tabBarButtonTestID: `tab-${title.toLowerCase()}`,
+              tabBarIcon: ({ color, size }) => <Icon name={icon} color={color} size={size} />,
+            }}
+          />
+        ))}
       </Tabs>
       {isLibraryReady && <CaptureButton onPress={captureSheet.openSheet} />}
       <CaptureSheet controller={captureSheet} />

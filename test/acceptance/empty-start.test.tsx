@@ -1,14 +1,25 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { createFakeServices } from '@/test/fakes/fake-services';
 import { pressButton, renderApp } from '@/test/support/render-app';
 
-test('offers Record, Import and filming tips after a fresh install', async () => {
-  await renderApp(createFakeServices());
+describe('acceptance check 1: empty start', () => {
+  test('offers Record, Import and filming tips after a fresh install', async () => {
+    await renderApp(createFakeServices());
 
-  expect(screen.getByRole('button', { name: 'Record' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Import' })).toBeOnTheScreen();
-  expect(screen.getByText('Film from the side')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Record' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Import' })).toBeOnTheScreen();
+    expect(screen.getByText('Film from the side')).toBeOnTheScreen();
+  });
+
+  test('shows an empty Library after a fresh install', async () => {
+    await renderApp(createFakeServices());
+
+    fireEvent.press(screen.getByRole('tab', { name: 'Library' }));
+
+    expect(await screen.findByText('No sessions yet')).toBeOnTheScreen();
+    expect(screen.queryByTestId('session-list-item')).toBeNull();
+  });
 });
 
 test('closes the capture sheet without opening the picker', async () => {

@@ -19,10 +19,12 @@ async function expectFourGradedGroundstrokes() {
   expect(await screen.findAllByText(/^Groundstroke · /)).toHaveLength(4);
 }
 
-test('opens a session with four graded groundstrokes after importing the sample clip', async () => {
-  await renderImportedSession();
+describe('acceptance check 2: import and analyse', () => {
+  test('opens a session with four graded groundstrokes after importing the sample clip', async () => {
+    await renderImportedSession();
 
-  await expectFourGradedGroundstrokes();
+    await expectFourGradedGroundstrokes();
+  });
 });
 
 test('reopens the session after a relaunch without estimating poses again', async () => {

@@ -1,13 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/src/components/ui/Icon';
-import { IconBadge } from '@/src/components/ui/IconBadge';
-import { Panel } from '@/src/components/ui/Panel';
-import { TouchTarget } from '@/src/components/ui/TouchTarget';
-import { colors } from '@/src/theme/colors';
+import { ActionCard } from '@/src/components/ui/ActionCard';
 import { spacing } from '@/src/theme/layout';
-import { textStyles } from '@/src/theme/typography';
 
 import { useCaptureOptions } from './use-capture-options';
 
@@ -15,23 +10,14 @@ export function CaptureCards(): ReactElement {
   const captureOptions = useCaptureOptions();
   return (
     <View style={styles.cards}>
-      {captureOptions.map(({ id, icon, title, description, startCapture }) => (
-        <TouchTarget
+      {captureOptions.map(({ id, startCapture, ...cardProps }) => (
+        <ActionCard
           key={id}
-          accessibilityLabel={title}
-          accessibilityHint={description}
+          {...cardProps}
+          isHighlighted={id === 'record'}
           onPress={startCapture}
           testID={`${id}-card`}
-        >
-          <Panel color={id === 'record' ? colors.primary : undefined} style={styles.panel}>
-            <IconBadge icon={icon} shape="square" size={48} />
-            <View style={styles.text}>
-              <Text style={textStyles.cardTitle}>{title}</Text>
-              <Text style={textStyles.body}>{description}</Text>
-            </View>
-            <Icon name="chevron-forward" size={20} color={colors.primary} />
-          </Panel>
-        </TouchTarget>
+        />
       ))}
     </View>
   );
@@ -39,6 +25,4 @@ export function CaptureCards(): ReactElement {
 
 const styles = StyleSheet.create({
   cards: { gap: spacing.md },
-  panel: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1, gap: 2 },
 });

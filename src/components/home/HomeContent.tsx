@@ -1,40 +1,36 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { useFloatingControlsPadding } from '@/src/components/shell/floating-controls';
-import { ActionButton } from '@/src/components/ui/ActionButton';
-import { EmptyState } from '@/src/components/ui/EmptyState';
-import { LoadingState } from '@/src/components/ui/LoadingState';
 import { useLibraryStore } from '@/src/hooks/use-stores';
+import { spacing } from '@/src/theme/layout';
 
 import { EmptyHome } from './EmptyHome';
-import { SessionList } from './SessionList';
+import { HomeActions } from './HomeActions';
+import { LatestSessionCard } from './LatestSessionCard';
+import { RecentSessions } from './RecentSessions';
+import { TrendSection } from './TrendSection';
+import { UnfinishedSessionCard } from './UnfinishedSessionCard';
 
 export function HomeContent(): ReactElement {
-  const status = useLibraryStore((state) => state.status);
   const sessions = useLibraryStore((state) => state.sessions);
-  const loadLibrary = useLibraryStore((state) => state.loadLibrary);
   const paddingBottom = useFloatingControlsPadding();
+  if (sessions.length === 0) return <EmptyHome />;
 
-  if (status === 'ready') return sessions.length === 0 ? <EmptyHome /> : <SessionList sessions={sessions} />;
+  const unfinishedSession = sessions.find(({ status }) => status !== 'ready');
+  const latestSession = sessions.find(({ status }) => status === 'ready');
 
   return (
-    <View style={[styles.fill, { paddingBottom }]}>
-      {status === 'loading' ? (
-        <LoadingState message="Opening your sessions…" />
-      ) : (
-        <EmptyState
-          icon="alert-circle"
-          title="Couldn't open your sessions"
-          message="Try again, and restart CourtCoil if it keeps happening."
-        >
-          <ActionButton label="Try again" icon="refresh" onPress={loadLibrary} />
-        </EmptyState>
-      )}
-    </View>
+    <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+      {unfinishedSession && <UnfinishedSessionCard session={unfinishedSession} />}
+      {latestSession && <LatestSessionCard session={latestSession} />}
+      <HomeActions />
+      <TrendSection sessions={sessions} />
+      <RecentSessions sessions={sessions} />
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
 });

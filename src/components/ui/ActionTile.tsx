@@ -13,12 +13,21 @@ interface ActionTileProps {
   icon: IconName;
   title: string;
   description?: string;
+  /** A `#RRGGBB` colour for the icon. */
+  color?: string;
   onPress: () => void;
   testID?: string;
 }
 
 /** Tiles in a row share its width and height equally. */
-export function ActionTile({ icon, title, description, onPress, testID }: ActionTileProps): ReactElement {
+export function ActionTile({
+  icon,
+  title,
+  description,
+  color,
+  onPress,
+  testID,
+}: ActionTileProps): ReactElement {
   return (
     <TouchTarget
       accessibilityLabel={title}
@@ -28,7 +37,7 @@ export function ActionTile({ icon, title, description, onPress, testID }: Action
       testID={testID}
     >
       <Panel style={styles.panel}>
-        <IconBadge icon={icon} shape="square" />
+        <IconBadge icon={icon} color={color} shape="square" />
         <Text style={styles.title}>{title}</Text>
         {description && <Text style={textStyles.body}>{description}</Text>}
       </Panel>

@@ -26,6 +26,8 @@ const SLIDE_DISTANCE = 120;
 interface BottomSheetProps {
   isVisible: boolean;
   title: string;
+  /** The sheet has been presented. */
+  onShow?: () => void;
   /** The player pressed the scrim, the close button or Android's back button. */
   onClose: () => void;
   /** The sheet has left the screen. `useBottomSheet` defers a sheet's action until then. */
@@ -39,6 +41,7 @@ interface BottomSheetProps {
 export function BottomSheet({
   isVisible,
   title,
+  onShow,
   onClose,
   onDismiss,
   isScrollable = true,
@@ -60,6 +63,7 @@ export function BottomSheet({
       navigationBarTranslucent
       animationType="fade"
       visible={isVisible}
+      onShow={onShow}
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >

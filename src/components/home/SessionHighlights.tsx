@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+
+import { findLowestComponent } from '@/src/analysis/coaching';
+import type { ComponentName } from '@/src/analysis/types';
+import { describeScore, formatScore } from '@/src/format/numbers';
+import { COMPONENT_LABELS } from '@/src/format/swings';
+import type { Session } from '@/src/storage/session-schema';
+import { spacing } from '@/src/theme/layout';
+import { componentColors } from '@/src/theme/score-colors';
+import { textStyles } from '@/src/theme/typography';
+
+/** At a font scale of 1. With less room, the parent wraps the highlights below the rings. */
+const MIN_WIDTH = 116;
+
+/** The top strength and focus item of `session`, or the reason why it has no score. */
+export function SessionHighlights({ session }: { session: Session }): ReactElement {
+  const flexBasis = MIN_WIDTH * useWindowDimensions().fontScale;
+
+  if (session.gradedSwingCount === 0) {
+    return (
+      <View style={[styles.explanation, { flexBasis }]}>
+        <Text style={textStyles.cardTitle}>
+          {session.swingCount === 0 ? 'No swings found' : 'Not enough clear tracking'}
+        </Text>
+        <Text style={textStyles.body}>Film from the side with your whole body in frame.</Text>
+      </View>
+    );
+  }
+
+  return (
+    <View style={[styles.highlights, { flexBasis }]}>
+      {selectHighlights(session).map(({ label, component }) => {
+        const score = session.componentMedians[component];
+        return (
+          <View
+            key={label}
+            accessible
+            accessibilityLabel={describeScore(`${label}, ${COMPONENT_LABELS[component]}`, score)}
+          >
+            <Text style={textStyles.caption}>{label}</Text>
+            <Text style={textStyles.cardTitle}>{COMPONENT_LABELS[component]}</Text>
+            <Text style={[textStyles.numberSmall, { color: componentColors[component] }]}>
+              {formatScore(score)}
+              <Text style={textStyles.caption}> / 100</Text>
+            </Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+interface Highlight {
+  label: string;
+  component: ComponentName;
+}
+
+function selectHighlights({ coaching, componentMedians }: Session): Highlight[] {
+  const strength = coaching.find(({ kind }) => kind === 'strength');
+  const focus = coaching.find(({ kind }) => kind === 'focus');
+  const lowestComponent = findLowestComponent(componentMedians);
+
+  const highlights: Highlight[] = [];
+  if (strength) highlights.push({ label: 'Top strength', component: strength.component });
+  if (focus) highlights.push({ label: 'Focus on', component: focus.component });
+  else if (lowestComponent) highlights.push({ label: 'Next step', component: lowestComponent });
+  return highlights;
+}
+
+const styles = StyleSheet.create({
+  explanation: { flexGrow: 1, gap: spacing.xs },
+  highlights: { flexGrow: 1, gap: spacing.lg },
+});

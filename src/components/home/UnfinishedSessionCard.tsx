@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { SessionThumbnail } from '@/src/components/library/SessionThumbnail';
+import { useOpenSession } from '@/src/components/library/use-open-session';
+import { ActionButton } from '@/src/components/ui/ActionButton';
+import { Panel } from '@/src/components/ui/Panel';
+import { useDeleteSession } from '@/src/hooks/use-delete-session';
+import type { Session } from '@/src/storage/session-schema';
+import { colors } from '@/src/theme/colors';
+import { spacing } from '@/src/theme/layout';
+import { textStyles } from '@/src/theme/typography';
+
+const INTERRUPTED_TEXT = {
+  title: 'Analysis interrupted',
+  advice: 'Pick up where it stopped.',
+  actionLabel: 'Resume',
+};
+const FAILED_TEXT = {
+  title: "Analysis didn't finish",
+  advice: 'Try again, or film a new clip.',
+  actionLabel: 'Retry',
+};
+
+export function UnfinishedSessionCard({ session }: { session: Session }): ReactElement {
+  const openSession = useOpenSession();
+  const deleteSession = useDeleteSession();
+  const { title, advice, actionLabel } = session.status === 'failed' ? FAILED_TEXT : INTERRUPTED_TEXT;
+
+  return (
+    <Panel color={colors.warning} style={styles.panel} testID="unfinished-session-card">
+      <View style={styles.summary}>
+        <SessionThumbnail session={session} />
+        <View style={styles.text}>
+          <Text role="heading" style={textStyles.cardTitle}>
+            {title}
+          </Text>
+          <Text style={textStyles.body}>
+            The video for “{session.name}” is saved. {advice}
+          </Text>
+        </View>
+      </View>
+      <View style={styles.actions}>
+        <ActionButton
+          label="Discard"
+          variant="neutral"
+          onPress={() => deleteSession(session)}
+          style={styles.action}
+        />
+        <ActionButton label={actionLabel} onPress={() => openSession(session)} style={styles.action} />
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: spacing.md },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1, gap: 2 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1 },
+});
