@@ -6,6 +6,7 @@ import { AppRoot } from '@/src/AppRoot';
 import { devServices } from './dev-services';
 import { AlertDialog } from './dialogs/AlertDialog';
 import { VideoPickerSheet } from './picker/VideoPickerSheet';
+import { SharedImageSheet } from './share/SharedImageSheet';
 
 /** The phone app, with browser stand-ins for its services and for the system's own UI. */
 export function DevApp(): ReactElement {
@@ -13,6 +14,7 @@ export function DevApp(): ReactElement {
     <SafeAreaProvider>
       <AppRoot services={devServices} />
       <VideoPickerSheet />
+      <SharedImageSheet />
       <AlertDialog />
     </SafeAreaProvider>
   );

@@ -6,6 +6,7 @@ import { frameSource } from './media/frame-source';
 import { poseEstimator } from './media/pose-estimator';
 import { thumbnailGenerator } from './media/thumbnail-generator';
 import { videoPicker } from './picker/video-picker';
+import { shareSheet } from './share/share-sheet';
 import { registerBlob } from './storage/blob-registry';
 import { fileStorage } from './storage/file-storage';
 import { keyValueStorage } from './storage/key-value-storage';
@@ -16,6 +17,7 @@ export const devServices: Services = {
   keyValueStorage,
   overlayRenderer: createFakeOverlayRenderer((uri, bytes) => registerBlob(new Blob([bytes.slice()]), uri)),
   poseEstimator,
+  shareSheet,
   systemDialogs,
   thumbnailGenerator,
   videoPicker,

@@ -8,6 +8,7 @@ import { createFrameSource } from './frame-source';
 import { keyValueStorage } from './key-value-storage';
 import { createOverlayRenderer } from './overlay-renderer';
 import { createPoseEstimator } from './pose-estimator';
+import { shareSheet } from './share-sheet';
 import { systemDialogs } from './system-dialogs';
 import { thumbnailGenerator } from './thumbnail-generator';
 import { videoPicker } from './video-picker';
@@ -18,6 +19,7 @@ export const platformServices: Services = {
   keyValueStorage,
   overlayRenderer: createOverlayRenderer(StrokeMedia),
   poseEstimator: createPoseEstimator(StrokeMedia),
+  shareSheet,
   systemDialogs,
   thumbnailGenerator,
   videoPicker,

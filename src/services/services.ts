@@ -3,6 +3,7 @@ import type { FrameSource } from './frame-source';
 import type { KeyValueStorage } from './key-value-storage';
 import type { OverlayRenderer } from './overlay-renderer';
 import type { PoseEstimator } from './pose-estimator';
+import type { ShareSheet } from './share-sheet';
 import type { SystemDialogs } from './system-dialogs';
 import type { ThumbnailGenerator } from './thumbnail-generator';
 import type { VideoPicker } from './video-picker';
@@ -14,6 +15,7 @@ export interface Services {
   keyValueStorage: KeyValueStorage;
   overlayRenderer: OverlayRenderer;
   poseEstimator: PoseEstimator;
+  shareSheet: ShareSheet;
   systemDialogs: SystemDialogs;
   thumbnailGenerator: ThumbnailGenerator;
   videoPicker: VideoPicker;

@@ -5,6 +5,7 @@ import { createFakeFrameSource } from './fake-frame-source';
 import { createFakeKeyValueStorage } from './fake-key-value-storage';
 import { createFakeOverlayRenderer } from './fake-overlay-renderer';
 import { createFakePoseEstimator } from './fake-pose-estimator';
+import { createFakeShareSheet } from './fake-share-sheet';
 import { createFakeSystemDialogs } from './fake-system-dialogs';
 import { createFakeThumbnailGenerator } from './fake-thumbnail-generator';
 import { createFakeVideoPicker } from './fake-video-picker';
@@ -23,6 +24,7 @@ export function createFakeServices() {
     keyValueStorage: createFakeKeyValueStorage(),
     overlayRenderer: createFakeOverlayRenderer((uri, bytes) => fileStorage.temporaryFiles.set(uri, bytes)),
     poseEstimator: createFakePoseEstimator(videos.getTrack),
+    shareSheet: createFakeShareSheet(),
     systemDialogs: createFakeSystemDialogs(),
     thumbnailGenerator: createFakeThumbnailGenerator(fileStorage),
     videoPicker: createFakeVideoPicker(videos),

@@ -1,7 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { ActionButton } from '@/src/components/ui/ActionButton';
+import { CaptureActions } from '@/src/components/capture/CaptureActions';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 
 export function NoSwingsState(): ReactElement {
@@ -12,7 +11,7 @@ export function NoSwingsState(): ReactElement {
       message="Film a few full groundstrokes from the side, with your whole body in frame."
       testID="no-swings"
     >
-      <ActionButton label="Go to Home" icon="home" onPress={() => router.dismissTo('/')} />
+      <CaptureActions />
     </EmptyState>
   );
 }

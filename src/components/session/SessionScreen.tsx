@@ -1,11 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
+import { navigateBack } from '@/src/components/ui/navigate-back';
 import { EDGES_WITHOUT_BOTTOM, Screen } from '@/src/components/ui/Screen';
 import { StackHeader } from '@/src/components/ui/StackHeader';
+import { useDeleteSession } from '@/src/hooks/use-delete-session';
 import { useSession } from '@/src/hooks/use-sessions';
+import type { Session } from '@/src/storage/session-schema';
 
 import { SessionContext } from './session-context';
 import { SessionFallback } from './SessionFallback';
+import { SessionMenu } from './SessionMenu';
 
 interface SessionScreenProps {
   sessionId: string;
@@ -15,14 +19,27 @@ interface SessionScreenProps {
 
 export function SessionScreen({ sessionId, children }: SessionScreenProps): ReactElement {
   const session = useSession(sessionId);
+  const isReady = session?.status === 'ready';
+  const deleteSession = useDeleteSession();
+  // Suppresses the error state while the screen of a deleted session animates out.
+  const [isDeleting, setIsDeleting] = useState(false);
+
+  async function deleteAndNavigateBack(readySession: Session): Promise<void> {
+    setIsDeleting(true);
+    if (await deleteSession(readySession)) navigateBack();
+    else setIsDeleting(false);
+  }
+
   return (
     <Screen edges={EDGES_WITHOUT_BOTTOM} testID="session-screen">
-      <StackHeader title={session?.name ?? 'Session'} />
-      {session?.status === 'ready' ? (
-        <SessionContext value={session}>{children}</SessionContext>
-      ) : (
-        <SessionFallback sessionId={sessionId} />
-      )}
+      <StackHeader
+        title={session?.name ?? 'Session'}
+        rightControl={
+          isReady && <SessionMenu session={session} onDelete={() => deleteAndNavigateBack(session)} />
+        }
+      />
+      {isReady && <SessionContext value={session}>{children}</SessionContext>}
+      {!isReady && !isDeleting && <SessionFallback sessionId={sessionId} />}
     </Screen>
   );
 }

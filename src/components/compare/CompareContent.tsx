@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { CaptureActions } from '@/src/components/capture/CaptureActions';
+import { useFloatingControlsPadding } from '@/src/components/shell/floating-controls';
+import { Chip } from '@/src/components/ui/Chip';
+import { EmptyState } from '@/src/components/ui/EmptyState';
+import { useReadySessions } from '@/src/hooks/use-sessions';
+import { colors } from '@/src/theme/colors';
+import { radii, spacing } from '@/src/theme/layout';
+
+import { ComparisonNumbers } from './ComparisonNumbers';
+import { SessionPairSelector } from './SessionPairSelector';
+import { useSessionPair } from './use-session-pair';
+
+/** Requires a loaded library. */
+export function CompareContent(): ReactElement {
+  const { pair, hasDeletedSelection, selectPair } = useSessionPair();
+  const sessionCount = useReadySessions().length;
+  const paddingBottom = useFloatingControlsPadding();
+
+  if (pair === null) {
+    return (
+      <View style={[styles.fill, { paddingBottom }]}>
+        <EmptyState
+          icon="git-compare"
+          title={sessionCount === 0 ? 'Nothing to compare yet' : 'One more session to go'}
+          message="With two sessions, you can see side by side how your score and angles have changed."
+          testID="compare-empty"
+        >
+          <CaptureActions />
+        </EmptyState>
+      </View>
+    );
+  }
+
+  return (
+    <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+      {hasDeletedSelection && (
+        <Chip
+          icon="information-circle"
+          label="A session you chose was deleted, so we picked another."
+          color={colors.warning}
+          style={styles.notice}
+        />
+      )}
+      <SessionPairSelector pair={pair} onChange={selectPair} />
+      <ComparisonNumbers pair={pair} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { gap: spacing.md, paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
+  notice: { borderRadius: radii.control },
+});

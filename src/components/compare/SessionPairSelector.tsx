@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/src/components/ui/IconButton';
+import { applyOpacity, colors } from '@/src/theme/colors';
+import { radii } from '@/src/theme/layout';
+
+import { replaceSide, swapSides, type SessionPair } from './session-pair';
+import { SessionPicker } from './SessionPicker';
+
+interface SessionPairSelectorProps {
+  pair: SessionPair;
+  onChange: (pair: SessionPair) => void;
+}
+
+export function SessionPairSelector({ pair, onChange }: SessionPairSelectorProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <SessionPicker
+        side="before"
+        session={pair.before}
+        onChange={(session) => onChange(replaceSide(pair, 'before', session))}
+      />
+      <IconButton
+        icon="swap-horizontal"
+        accessibilityLabel="Swap sessions"
+        onPress={() => onChange(swapSides(pair))}
+        style={styles.swapButton}
+      />
+      <SessionPicker
+        side="after"
+        session={pair.after}
+        onChange={(session) => onChange(replaceSide(pair, 'after', session))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 6 },
+  swapButton: {
+    alignSelf: 'center',
+    marginTop: 32,
+    borderRadius: radii.pill,
+    backgroundColor: applyOpacity(colors.primary, 0.22),
+  },
+});
