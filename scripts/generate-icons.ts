@@ -1,14 +1,16 @@
-// Draws the app's mark, a coil that unwinds from a tennis ball into a "C", and writes each variant to assets/.
+// Draws the app's mark, two C-shaped strands coiled around a tennis ball, and writes each variant to assets/.
 
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
+import { PNG } from 'pngjs';
 
 import { applyOpacity, colors, gradients } from '@/src/theme/colors';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '..', 'assets');
 const IMAGE_SIZE = 1024;
+const PNG_COLOR_TYPE_RGB = 2;
 
 interface IconVariant {
   fileName: string;
@@ -113,12 +115,12 @@ function renderIcon({ markScale, hasBackground, isMonochrome }: IconVariant): Bu
   }
   if (!hasBackground) return markCanvas.encodeSync('png');
 
-  // The App Store rejects an icon that has an alpha channel.
   const opaqueCanvas = createCanvas(IMAGE_SIZE, IMAGE_SIZE);
-  const opaqueContext = opaqueCanvas.getContext('2d', { alpha: false });
+  const opaqueContext = opaqueCanvas.getContext('2d');
   drawBackground(opaqueContext);
   opaqueContext.drawImage(markCanvas, 0, 0);
-  return opaqueCanvas.encodeSync('png');
+  // The App Store rejects an icon that has an alpha channel, and the canvas encoder always writes one.
+  return PNG.sync.write(PNG.sync.read(opaqueCanvas.encodeSync('png')), { colorType: PNG_COLOR_TYPE_RGB });
 }
 
 for (const variant of VARIANTS) {

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useCaptureOptions } from '@/src/components/capture/use-capture-options';
+import { CaptureActions } from '@/src/components/capture/CaptureActions';
 import { useFloatingControlsPadding } from '@/src/components/shell/floating-controls';
-import { ActionButton } from '@/src/components/ui/ActionButton';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 
 export function EmptyLibrary(): ReactElement {
-  const captureOptions = useCaptureOptions();
   const paddingBottom = useFloatingControlsPadding();
   return (
     <View style={[styles.fill, { paddingBottom }]}>
@@ -17,15 +15,7 @@ export function EmptyLibrary(): ReactElement {
         message="Record or import a clip, and it will be kept here with its scores."
         testID="empty-library"
       >
-        {captureOptions.map(({ id, icon, title, startCapture }) => (
-          <ActionButton
-            key={id}
-            label={title}
-            icon={icon}
-            variant={id === 'record' ? 'main' : 'neutral'}
-            onPress={startCapture}
-          />
-        ))}
+        <CaptureActions />
       </EmptyState>
     </View>
   );
