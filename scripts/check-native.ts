@@ -12,6 +12,8 @@ import { findSyntaxViolations } from './native-checks/syntax';
 
 const MODULE_DIRECTORY = 'modules/stroke-media';
 const CONTRACT_FILE_NAMES = ['index.ts', 'stroke-media-module.ts', 'types.ts'];
+/** `excludeFromBackup` cannot fail on Android, where the manifest disables backup. */
+const IOS_ONLY_ERROR_CODE = 'ERR_BACKUP_EXCLUSION_FAILED';
 
 function readModuleFile(relativePath: string): string {
   return readFileSync(`${MODULE_DIRECTORY}/${relativePath}`, 'utf8');
@@ -20,13 +22,17 @@ function readModuleFile(relativePath: string): string {
 const swiftSources = readNativeSources(`${MODULE_DIRECTORY}/ios`, 'swift');
 const kotlinSources = readNativeSources(`${MODULE_DIRECTORY}/android/src`, 'kotlin');
 const contractApi = parseContractApi(CONTRACT_FILE_NAMES.map(readModuleFile).join('\n'));
+const androidContractApi = {
+  ...contractApi,
+  errorCodes: contractApi.errorCodes.filter((code) => code !== IOS_ONLY_ERROR_CODE),
+};
 
 const violationsByCheck = {
   'Swift syntax': swiftSources.flatMap(findSyntaxViolations),
   'Swift contract': findApiViolations(contractApi, parseNativeApi(swiftSources)),
   'Swift joint order': findJointOrderViolations(swiftSources),
   'Kotlin syntax': kotlinSources.flatMap(findSyntaxViolations),
-  'Kotlin contract': findApiViolations(contractApi, parseNativeApi(kotlinSources)),
+  'Kotlin contract': findApiViolations(androidContractApi, parseNativeApi(kotlinSources)),
   'Apple autolinking': findAutolinkingViolations(resolveLinkedPackages('apple'), swiftSources),
   'Android autolinking': findAutolinkingViolations(resolveLinkedPackages('android'), kotlinSources),
   'Media3 version': findMedia3Violations(

@@ -9,10 +9,11 @@ interface ClipModule {
   clearCache(): Promise<void>;
   addListener(
     eventName: 'onProgress',
-    listener: () => void,
+    listener: (event: ProgressEvent) => void,
   ): { remove(): void };
 }
 interface ClipInfo { durationMs: number; hasAudio: boolean }
+interface ProgressEvent { fraction: number }
 type ErrorCode = 'ERR_TRIM_FAILED';
 const Clip = requireNativeModule<ClipModule>('Clip');
 `;
@@ -23,7 +24,7 @@ public final class ClipModule: Module {
     Name("Clip")
     Events("onProgress")
     AsyncFunction("trimClip") { (uri: String, startMs: Int, promise: Promise) in
-      self.sendEvent("onProgress")
+      self.sendEvent("onProgress", ProgressEvent().toDictionary())
       promise.reject("ERR_TRIM_FAILED", uri)
     }
     AsyncFunction("clearCache") { cache.clear() }
@@ -33,6 +34,9 @@ struct ClipInfo: Record {
   @Field var durationMs: Int = 0
   @Field var hasAudio: Bool = false
 }
+struct ProgressEvent: Record {
+  @Field var fraction: Double = 0
+}
 `;
 
 const KOTLIN = `
@@ -41,7 +45,7 @@ class ClipModule : Module() {
     Name("Clip")
     Events("onProgress")
     AsyncFunction("trimClip") { uri: String, startMs: Int, promise: Promise ->
-      sendEvent("onProgress")
+      sendEvent("onProgress", mapOf("fraction" to 0.0))
       promise.reject("ERR_TRIM_FAILED", uri, null)
     }
     AsyncFunction("clearCache") Coroutine { -> cache.clear() }
@@ -73,7 +77,8 @@ describe.each([
     ['Missing function trimClip with argumentCount=2', '"trimClip"', '"cutClip"'],
     ['Unexpected function trimClip with argumentCount=1', 'startMs: Int, ', ''],
     ['Missing event onProgress', 'Events("onProgress")', 'Events("onUpdate")'],
-    ['Unexpected sendEvent call for onUpdate', 'sendEvent("onProgress")', 'sendEvent("onUpdate")'],
+    ['Unexpected sendEvent call for onUpdate', 'sendEvent("onProgress"', 'sendEvent("onUpdate"'],
+    ['Missing field ProgressEvent.fraction', 'fraction', 'percent'],
     ['Unexpected field ClipInfo.lengthMs', 'durationMs', 'lengthMs'],
     ['Missing field ClipInfo.durationMs', '@Field ', ''],
     ['Missing error code ERR_TRIM_FAILED', '"ERR_TRIM_FAILED"', 'code'],

@@ -18,7 +18,7 @@ export function parseNativeApi(sources: NativeSource[]): ModuleApi {
     functions: uncommentedSources.flatMap(findFunctions),
     eventNames: findCaptures(code, /\bEvents\(([^)]*)\)/g).flatMap((list) => findCaptures(list, /"(\w+)"/g)),
     emittedEventNames: findCaptures(code, /\bsendEvent\(\s*"(\w+)"/g),
-    records: uncommentedSources.flatMap(findRecords),
+    records: [...uncommentedSources.flatMap(findRecords), ...findEventMaps(code)],
     errorCodes: findCaptures(code, /"(ERR_\w+)"/g),
   };
 }
@@ -39,4 +39,12 @@ function findRecords(source: NativeSource): ModuleApi['records'] {
       fieldNames: findCaptures(declaration.text(), /@Field\s+va[lr]\s+(\w+)/g),
     }))
     .filter(({ fieldNames }) => fieldNames.length > 0);
+}
+
+/** Kotlin's `sendEvent` takes a map. The keys of the map for `onProgress` are the fields of `ProgressEvent`. */
+function findEventMaps(code: string): ModuleApi['records'] {
+  return [...code.matchAll(/\bsendEvent\(\s*"on(\w+)",\s*mapOf\(([^}]*)/g)].map(([, eventName, entries]) => ({
+    name: `${eventName}Event`,
+    fieldNames: findCaptures(entries, /"(\w+)" to\b/g),
+  }));
 }
