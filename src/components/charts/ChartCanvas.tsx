@@ -1,16 +1,17 @@
 import { DashPathEffect, Rect, useFont } from '@shopify/react-native-skia';
 import { memo, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { CartesianChart } from 'victory-native';
 
 import { applyOpacity, colors } from '@/src/theme/colors';
 import { fontAssets } from '@/src/theme/font-assets';
 import { spacing } from '@/src/theme/layout';
-import { textStyles } from '@/src/theme/typography';
+import { MAX_COMPACT_FONT_SCALE, textStyles } from '@/src/theme/typography';
 
 import type { ChartModel, ChartScales } from './chart-model';
 import { SeriesLine } from './SeriesLine';
 
-const Y_TICK_COUNT = 4;
+const Y_TICK_COUNT = 5;
 const BAND_COLOR = applyOpacity(colors.primary, 0.1);
 /** The top padding holds the bands' labels. */
 const PLOT_PADDING = { top: 20, right: spacing.md };
@@ -26,11 +27,13 @@ export const ChartCanvas = memo(function ChartCanvas({
   onScalesChange,
 }: ChartCanvasProps): ReactElement {
   const { xDomain, yDomain, xTicks, xInset, formatXLabel, formatYLabel } = model;
-  const font = useFont(fontAssets[textStyles.caption.fontFamily], textStyles.caption.fontSize);
+  const { fontFamily, fontSize } = textStyles.caption;
+  const { fontScale } = useWindowDimensions();
+  const font = useFont(fontAssets[fontFamily], fontSize * Math.min(fontScale, MAX_COMPACT_FONT_SCALE));
   const axisStyle = {
     font,
     labelColor: colors.textMuted,
-    labelOffset: spacing.sm,
+    labelOffset: 6,
     lineColor: colors.outline,
     lineWidth: 1,
     linePathEffect: <DashPathEffect intervals={[4, 5]} />,
@@ -48,7 +51,6 @@ export const ChartCanvas = memo(function ChartCanvas({
       padding={PLOT_PADDING}
       xAxis={{
         ...axisStyle,
-        labelOffset: spacing.xs,
         tickValues: xTicks,
         tickCount: xTicks.length,
         formatXLabel,

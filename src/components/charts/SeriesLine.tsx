@@ -9,6 +9,7 @@ import { downsampleSeries, findIsolatedPoints, type ChartPoint } from './downsam
 
 /** Divided between the series of a chart, because their areas overlap. */
 const AREA_OPACITY = 0.3;
+const ISOLATED_DOT_RADIUS = 2;
 
 interface SeriesLineProps extends ChartScales {
   model: ChartModel;
@@ -18,7 +19,7 @@ interface SeriesLineProps extends ChartScales {
 
 /** The Skia nodes of one series: its area, line and dots. */
 export function SeriesLine({ model, series, bounds, xScale, yScale }: SeriesLineProps): ReactElement {
-  const { xValues, lineWidth, dotRadius } = model;
+  const { xValues, lineWidth, lineOpacity = 1, dotRadius } = model;
   const { color, yValues } = series;
   const pixelCount = Math.floor(bounds.right - bounds.left);
   const points = useMemo(
@@ -44,8 +45,20 @@ export function SeriesLine({ model, series, bounds, xScale, yScale }: SeriesLine
           colors={[applyOpacity(color, AREA_OPACITY / model.series.length), applyOpacity(color, 0)]}
         />
       </Area>
-      <Line points={linePoints} color={color} strokeWidth={lineWidth} strokeCap="round" strokeJoin="round" />
-      <Scatter points={dots.map(projectPoint)} color={color} radius={dotRadius ?? lineWidth} style="fill" />
+      <Line
+        points={linePoints}
+        color={color}
+        opacity={lineOpacity}
+        strokeWidth={lineWidth}
+        strokeCap="round"
+        strokeJoin="round"
+      />
+      <Scatter
+        points={dots.map(projectPoint)}
+        color={color}
+        radius={dotRadius ?? ISOLATED_DOT_RADIUS}
+        style="fill"
+      />
     </>
   );
 }

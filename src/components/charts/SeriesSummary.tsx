@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
   legend: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   swatch: { width: 14, height: 4, borderRadius: radii.pill },
   label: { ...textStyles.label, flexShrink: 1 },
-  value: { ...textStyles.numberLarge, letterSpacing: -1 },
+  value: { ...textStyles.numberLarge, fontVariant: ['proportional-nums'], letterSpacing: -1 },
   unit: { ...textStyles.cardTitle, letterSpacing: 0, color: colors.textMuted },
   statistics: { flexDirection: 'row', gap: spacing.md, paddingBottom: spacing.xs },
   separator: { paddingLeft: spacing.md, borderLeftWidth: 1, borderColor: colors.outline },

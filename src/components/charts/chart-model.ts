@@ -34,6 +34,8 @@ export interface ChartModel {
   /** The space in points between each end of `xDomain` and the edge of the plot. */
   xInset: number;
   lineWidth: number;
+  /** Default: 1. */
+  lineOpacity?: number;
   /** The radius of a dot on every value. When omitted, only isolated values have a dot. */
   dotRadius?: number;
   formatXLabel(x: number): string;

@@ -12,8 +12,10 @@ import { formatMetricParts, type MeasuredLine } from './metric-text';
 const MAX_TICK_INTERVAL_COUNT = 5;
 const MAX_TICK_STEP_MS = 60_000;
 const TICK_STEPS_MS = [1000, 2000, 5000, 10_000, 15_000, 30_000];
-/** In a longer clip, the full line width would merge consecutive swings. */
-const MAX_FULL_WIDTH_DURATION_MS = 30_000;
+const MAX_SHORT_CLIP_DURATION_MS = 30_000;
+const SHORT_CLIP_LINE_STYLE = { lineWidth: 2.5 };
+/** A wide, opaque line would merge consecutive swings and hide the other side's line. */
+const LONG_CLIP_LINE_STYLE = { lineWidth: 1.25, lineOpacity: 0.65 };
 
 /** What the charts of one session share. */
 export interface ChartTimeline {
@@ -61,7 +63,7 @@ export function buildMetricModel(
     yDomain: expandDomain([Math.min(...extremes), Math.max(...extremes)], minYSpan),
     xTicks: selectTimeTicks(durationMs),
     xInset: 0,
-    lineWidth: durationMs <= MAX_FULL_WIDTH_DURATION_MS ? 2.5 : 1.25,
+    ...(durationMs <= MAX_SHORT_CLIP_DURATION_MS ? SHORT_CLIP_LINE_STYLE : LONG_CLIP_LINE_STYLE),
     formatXLabel: formatDuration,
     formatYLabel: (value) => formatMetricParts(lines[0].name, value).number,
     getTooltip: (timeMs) => buildTooltip(timeline, lines, timeMs),

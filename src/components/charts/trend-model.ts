@@ -12,7 +12,8 @@ export interface TrendPoint {
   score: number;
 }
 
-const MAX_TICK_COUNT = 4;
+/** More date labels would overlap on a narrow phone with large text. */
+const MAX_TICK_COUNT = 3;
 const MAX_DESCRIBED_POINT_COUNT = 10;
 /** Extends the y axis past the lowest and highest score, so that a small change looks small. */
 const SCORE_MARGIN = 5;

@@ -1,11 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import { buildNextStep, NO_GRADED_SWINGS_MESSAGE } from '@/src/analysis/coaching';
 import type { SessionSummary } from '@/src/analysis/types';
+import { CaptureActions } from '@/src/components/capture/CaptureActions';
 import { useTabContentStyle } from '@/src/components/session/use-tab-content-style';
-import { ActionButton } from '@/src/components/ui/ActionButton';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 
 import { CoachingSection } from './CoachingSection';
@@ -23,7 +22,7 @@ export function SessionCoaching({ summary }: { summary: SessionSummary }): React
         message={NO_GRADED_SWINGS_MESSAGE}
         testID="no-coaching"
       >
-        <ActionButton label="Go to Home" icon="home" onPress={() => router.dismissTo('/')} />
+        <CaptureActions />
       </EmptyState>
     );
   }

@@ -1,0 +1,74 @@
+import { screen, within } from 'expo-router/testing-library';
+
+import { COACHING_TEMPLATES } from '@/src/analysis/coaching';
+import type { Swing } from '@/src/analysis/types';
+import { createFakeServices } from '@/test/fakes/fake-services';
+import { createSwing, createUngradedSwing } from '@/test/fixtures/swings';
+import { renderApp } from '@/test/support/render-app';
+import { storeSession } from '@/test/support/store-session';
+
+async function openCoaching(swings: Swing[]) {
+  const services = createFakeServices();
+  const session = await storeSession(services, swings);
+  await renderApp(services, `/session/${session.id}/coaching`);
+}
+
+function listCardLabels(section: 'strength' | 'focus' | 'next-step') {
+  return within(screen.getByTestId(`coaching-${section}`))
+    .getAllByLabelText(/ out of 100$/)
+    .map(({ props }) => props.accessibilityLabel.replace(' out of 100', ''));
+}
+
+test('lists the three highest strengths with their medians', async () => {
+  await openCoaching([createSwing({ components: { turn: 71, legDrive: 95, bodyLed: 80, handSpeed: 90 } })]);
+
+  expect(listCardLabels('strength')).toEqual(['Leg drive: 95', 'Hand speed: 90', 'Body-led swing: 80']);
+});
+
+test('lists the three lowest focus items with their medians', async () => {
+  await openCoaching([createSwing({ components: { turn: 45, legDrive: 30, bodyLed: 0, handSpeed: 20 } })]);
+
+  expect(listCardLabels('focus')).toEqual(['Body-led swing: 0', 'Hand speed: 20', 'Leg drive: 30']);
+});
+
+test('shows the text of each item', async () => {
+  await openCoaching([createSwing({ components: { turn: 80, legDrive: 30, bodyLed: 60, handSpeed: 60 } })]);
+
+  expect(screen.getByText(COACHING_TEMPLATES.turn.strength)).toBeOnTheScreen();
+  expect(screen.getByText(COACHING_TEMPLATES.legDrive.focus)).toBeOnTheScreen();
+});
+
+test('names the lowest component as the next step when there is no focus item', async () => {
+  await openCoaching([createSwing({ components: { turn: 80, legDrive: 52, bodyLed: 69, handSpeed: 60 } })]);
+
+  expect(listCardLabels('next-step')).toEqual(['Leg drive: 52']);
+});
+
+test('omits the next step when there is a focus item', async () => {
+  await openCoaching([createSwing({ components: { turn: 80, legDrive: 30, bodyLed: 60, handSpeed: 60 } })]);
+
+  expect(screen.getByRole('heading', { name: 'Focus on' })).toBeOnTheScreen();
+  expect(screen.queryByRole('heading', { name: 'Next step' })).toBeNull();
+});
+
+test('displays no median that contradicts its section', async () => {
+  await openCoaching([
+    createSwing({ components: { turn: 69.6, legDrive: 49.6, bodyLed: 49.4, handSpeed: 69.4 } }),
+  ]);
+
+  expect(listCardLabels('strength')).toEqual(['Shoulder turn: 70']);
+  expect(listCardLabels('focus')).toEqual(['Body-led swing: 49']);
+});
+
+test.each([
+  ['every swing is ungraded', [createUngradedSwing()]],
+  ['there is no swing', []],
+])('asks for a clearer video when %s', async (_, swings) => {
+  await openCoaching(swings);
+
+  expect(
+    within(screen.getByTestId('no-coaching')).getByText(
+      'Not enough clear tracking. Film from the side with your whole body in frame.',
+    ),
+  ).toBeOnTheScreen();
+});
