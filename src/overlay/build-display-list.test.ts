@@ -79,14 +79,14 @@ describe('skeleton', () => {
     expect(outline.strokeWidth).toBeGreaterThan(bone.strokeWidth);
   });
 
-  test('halves the bone width when personBox is half as tall', () => {
-    const nearSample = createSample(RIGHT_ARM);
-    const distantSample = { ...nearSample, personBox: { x: 200, y: 50, width: 300, height: 200 } };
+  test('scales the bone width with the height of personBox', () => {
+    const nearSample = { ...createSample(RIGHT_ARM), personBox: { x: 200, y: 50, width: 400, height: 360 } };
+    const distantSample = { ...nearSample, personBox: { x: 200, y: 50, width: 300, height: 270 } };
 
     const [nearBone] = buildLines(nearSample, colors.white);
     const [distantBone] = buildLines(distantSample, colors.white);
 
-    expect(distantBone.strokeWidth / nearBone.strokeWidth).toBeCloseTo(0.5);
+    expect(distantBone.strokeWidth / nearBone.strokeWidth).toBeCloseTo(0.75);
   });
 
   test.each([

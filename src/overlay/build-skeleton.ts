@@ -29,10 +29,10 @@ const ARM_JOINT_NAMES: Record<Arm, readonly JointName[]> = {
 };
 
 // Fractions of the frame's short side.
-const MIN_BONE_WIDTH = 0.004;
-const MAX_BONE_WIDTH = 0.01;
+const MIN_BONE_WIDTH = 0.007;
+const MAX_BONE_WIDTH = 0.012;
 
-const BONE_WIDTH_PER_PERSON_HEIGHT = 0.012;
+const BONE_WIDTH_PER_PERSON_HEIGHT = 0.016;
 
 // Multiples of the bone width.
 const JOINT_RADIUS_SCALE = 1.05;

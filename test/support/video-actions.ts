@@ -3,12 +3,21 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Path } from 'react-native-svg';
 
+import type { PoseTrack } from '@/src/analysis/pose-track';
 import { TRACK_INSET } from '@/src/components/video/scrubber-scale';
+import { createFakeServices } from '@/test/fakes/fake-services';
 import type { FakeVideoPlayer } from '@/test/fakes/native/video-player';
 
-import { advanceTime } from './render-app';
+import { advanceTime, importClip, renderApp } from './render-app';
 
 const TRACK_WIDTH = 300;
+
+/** Launches the app on a new fake device, and resolves on the Overview of the imported `track`. */
+export async function renderImportedClip(track: PoseTrack) {
+  const services = createFakeServices();
+  await renderApp(services);
+  await importClip(services, track);
+}
 
 /** Returns the mounted player, also while its tab is hidden. */
 export function getVideoPlayer(): FakeVideoPlayer {
@@ -26,7 +35,7 @@ export async function loadVideo(durationMs: number) {
 /** `fraction` is 0 at the start of the track and 1 at its end. */
 export async function tapScrubber(fraction: number) {
   const x = TRACK_INSET + fraction * TRACK_WIDTH;
-  await act(async () => fireGestureHandler(getByGestureTestId('scrubber-tap'), [{ x }]));
+  await act(async () => fireGestureHandler(getByGestureTestId('scrubber-tap'), [{ state: State.ACTIVE, x }]));
 }
 
 export async function dragScrubber(fraction: number, finalState: State = State.END) {

@@ -68,7 +68,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.outlineStrong,
   },
-  fill: { height: TRACK_HEIGHT, borderRadius: radii.pill, backgroundColor: colors.primary },
+  // Not the accent colour, against which a low score's red marker is not visible.
+  fill: { height: TRACK_HEIGHT, borderRadius: radii.pill, backgroundColor: colors.textMuted },
   thumb: {
     position: 'absolute',
     top: TRACK_CENTER_Y - THUMB_SIZE / 2,

@@ -42,7 +42,7 @@ export function SkeletonVideo({ player, playback, analysis, style }: SkeletonVid
         surfaceType="textureView"
         style={styles.video}
       />
-      <View style={StyleSheet.absoluteFill}>
+      <View style={[StyleSheet.absoluteFill, status === 'loading' && styles.loading]}>
         {status === 'loading' && <LoadingState message="Loading your video…" />}
         {status === 'ready' && analysis && <SkeletonOverlay playback={playback} {...analysis} />}
       </View>
@@ -65,4 +65,5 @@ function SkeletonOverlay({
 const styles = StyleSheet.create({
   container: { borderRadius: radii.control, backgroundColor: colors.black, overflow: 'hidden' },
   video: { width: '100%', height: '100%' },
+  loading: { backgroundColor: colors.black },
 });

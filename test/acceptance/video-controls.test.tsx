@@ -1,0 +1,167 @@
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+
+import { analyzeTrack } from '@/src/analysis/analyze-track';
+import { getScoreColor } from '@/src/theme/score-colors';
+import { generatePlayerTrack } from '@/test/fixtures/player-track';
+import { removePlayer } from '@/test/fixtures/track-transforms';
+import { advanceTime, pressButton } from '@/test/support/render-app';
+import { selectTab } from '@/test/support/select-tab';
+import {
+  dragScrubber,
+  getVideoPlayer,
+  loadVideo,
+  renderImportedClip,
+  tapScrubber,
+} from '@/test/support/video-actions';
+
+/** One swing at 2000 ms, and no player in the last 500 ms. */
+const track = removePlayer(generatePlayerTrack({ durationMs: 4000, fps: 30 }), { startMs: 3500 });
+const { swings, metrics } = analyzeTrack(track);
+
+function adjustScrubber(actionName: string) {
+  fireEvent(screen.getByLabelText('Video position'), 'accessibilityAction', { nativeEvent: { actionName } });
+}
+
+function getReadout() {
+  return within(screen.getByTestId('frame-readout'));
+}
+
+beforeEach(async () => {
+  jest.mocked(AppState.addEventListener).mockClear();
+  await renderImportedClip(track);
+  await selectTab('Video');
+  await loadVideo(track.durationMs);
+});
+
+describe('playback', () => {
+  test.each([
+    ['0.25×', '0:00.2'],
+    ['0.5×', '0:00.4'],
+    ['1×', '0:00.8'],
+  ])('at %s reaches %s after 800 ms', async (rateLabel, expectedTime) => {
+    fireEvent.press(screen.getByRole('radio', { name: rateLabel }));
+    await pressButton('Play');
+
+    await advanceTime(800);
+
+    expect(screen.getByTestId('elapsed-time', { includeHiddenElements: true })).toHaveTextContent(
+      expectedTime,
+    );
+  });
+
+  test('pauses on a press of Pause', async () => {
+    await pressButton('Play');
+
+    await pressButton('Pause');
+
+    expect(getVideoPlayer().playing).toBe(false);
+  });
+
+  test('pauses when the tab loses focus', async () => {
+    await pressButton('Play');
+
+    await selectTab('Overview');
+
+    expect(getVideoPlayer().playing).toBe(false);
+  });
+
+  test('pauses when the app enters the background', async () => {
+    await pressButton('Play');
+
+    await act(async () => {
+      for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener('background');
+    });
+
+    expect(getVideoPlayer().playing).toBe(false);
+  });
+
+  test('releases the player without an error when the session closes', async () => {
+    const player = getVideoPlayer();
+    await pressButton('Play');
+
+    await pressButton('Back');
+    await advanceTime(500);
+
+    expect(player.isReleased).toBe(true);
+  });
+
+  test('mixes with the audio of other apps', () => {
+    expect(getVideoPlayer().audioMixingMode).toBe('mixWithOthers');
+  });
+
+  test.each(['video-view', 'scrubber-marker', 'play-button'])('does not re-render %s', async (testId) => {
+    await pressButton('Play');
+    const initialProps = screen.getByTestId(testId, { includeHiddenElements: true }).props;
+
+    await advanceTime(300);
+
+    expect(screen.getByTestId(testId, { includeHiddenElements: true }).props).toBe(initialProps);
+  });
+});
+
+describe('scrubber', () => {
+  test('colours a marker by its score', () => {
+    const marker = screen.getByTestId('scrubber-marker', { includeHiddenElements: true });
+
+    expect(marker).toHaveStyle({ backgroundColor: getScoreColor(swings[0].score) });
+  });
+
+  test('seeks to the position of a tap', async () => {
+    await tapScrubber(0.25);
+
+    expect(Math.floor(getVideoPlayer().positionMs)).toBe(1000);
+  });
+
+  test('seeks to the peak on a tap near a marker', async () => {
+    await tapScrubber(0.53);
+
+    expect(Math.floor(getVideoPlayer().positionMs)).toBe(swings[0].peakMs);
+  });
+
+  test.each(['END', 'CANCELLED'] as const)('leaves scrubbing mode when a drag reaches %s', async (state) => {
+    await dragScrubber(0.5, State[state]);
+
+    expect(getVideoPlayer().scrubbingModeOptions.scrubbingModeEnabled).toBe(false);
+  });
+
+  test.each([
+    ['increment', '0:01.2 of 0:04.0'],
+    ['decrement', '0:00.8 of 0:04.0'],
+  ])('handles the %s accessibility action', async (actionName, text) => {
+    await dragScrubber(0.25);
+
+    adjustScrubber(actionName);
+
+    expect(screen.getByLabelText('Video position')).toHaveAccessibilityValue({ text });
+  });
+});
+
+describe('readout', () => {
+  test('names the swing at the playback position', async () => {
+    await dragScrubber(0.5);
+
+    expect(screen.getByTestId('current-swing')).toHaveTextContent(/Swing 1.*Groundstroke/);
+  });
+
+  test('names no swing outside every swing window', () => {
+    expect(screen.getByTestId('current-swing')).toHaveTextContent(/No swing here/);
+  });
+
+  test('shows the metrics of the displayed frame', async () => {
+    const middleFrameIndex = track.frames.length / 2;
+
+    await dragScrubber(0.5);
+
+    expect(
+      getReadout().getByLabelText(`Right elbow: ${Math.round(metrics.elbowR[middleFrameIndex])}°`),
+    ).toBeOnTheScreen();
+  });
+
+  test('shows a dash for a missing metric', async () => {
+    await dragScrubber(1);
+
+    expect(getReadout().getByLabelText('Right elbow: not measured')).toHaveTextContent(/^–/);
+  });
+});
