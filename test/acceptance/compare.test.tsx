@@ -121,6 +121,18 @@ describe('selection', () => {
     expect(getSelectedNames()).toEqual(['Day 2', 'Day 1']);
   });
 
+  test('keeps the selection across a tab change', async () => {
+    await storeDatedSessions(3);
+    await renderApp(services, '/compare');
+    await pickSession('Before', 'Day 1');
+
+    fireEvent.press(screen.getByRole('tab', { name: 'Home' }));
+    fireEvent.press(screen.getByRole('tab', { name: 'Compare' }));
+    await advanceTime(0);
+
+    expect(getSelectedNames()).toEqual(['Day 1', 'Day 3']);
+  });
+
   test('virtualizes the picker', async () => {
     await storeDatedSessions(60);
     await renderApp(services, '/compare');

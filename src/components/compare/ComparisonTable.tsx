@@ -35,7 +35,7 @@ export function ComparisonTable({ title, unit, rows, footnote, testID }: Compari
           <View style={labelCellStyle} />
           <Text style={[textStyles.caption, styles.cell]}>{SIDE_LABELS.before}</Text>
           <Text style={[textStyles.caption, styles.cell]}>{SIDE_LABELS.after}</Text>
-          <Text style={[textStyles.caption, styles.cell]}>Change</Text>
+          <Text style={[styles.deltaHeading, styles.deltaCell]}>Change</Text>
         </View>
         {rows.map(({ label, badge, values }) => (
           <View
@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
   label: { ...textStyles.bodyStrong, flex: 1 },
   cell: { flex: 1, textAlign: 'center' },
   beforeValue: { ...textStyles.numberSmall, color: colors.textSecondary },
-  deltaCell: { flex: 1, alignItems: 'center' },
+  deltaCell: { flex: 1.15, alignItems: 'center' },
+  deltaHeading: { ...textStyles.caption, textAlign: 'center' },
   footnote: { ...textStyles.caption, paddingVertical: spacing.md },
 });

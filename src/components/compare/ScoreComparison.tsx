@@ -40,7 +40,7 @@ export function ScoreComparison({ score }: { score: ValueComparison }): ReactEle
 
 const styles = StyleSheet.create({
   panel: { gap: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.sm },
   delta: { flex: 1, alignItems: 'center', gap: spacing.sm },
   label: { ...textStyles.sectionLabel, color: colors.textPrimary, textAlign: 'center' },
   message: { ...textStyles.body, textAlign: 'center' },

@@ -8,6 +8,7 @@ import { BottomSheet } from '@/src/components/ui/BottomSheet';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { useBottomSheet } from '@/src/components/ui/use-bottom-sheet';
 import type { Session } from '@/src/storage/session-schema';
+import { colors } from '@/src/theme/colors';
 import { spacing } from '@/src/theme/layout';
 
 interface SessionMenuProps {
@@ -25,6 +26,7 @@ export function SessionMenu({ session: { id, name }, onDelete }: SessionMenuProp
         <View style={styles.row}>
           <ActionTile
             icon="download"
+            color={colors.success}
             title="Export video"
             description="Save it with the skeleton on top"
             onPress={() => closeSheetThen(() => router.push(`/export/${id}`))}
@@ -39,12 +41,14 @@ export function SessionMenu({ session: { id, name }, onDelete }: SessionMenuProp
         <View style={styles.row}>
           <ActionTile
             icon="git-compare"
+            color={colors.warning}
             title="Compare with…"
             description="See it beside another session"
             onPress={() => closeSheetThen(() => openComparison(id))}
           />
           <ActionTile
             icon="trash"
+            color={colors.errorLight}
             title="Delete"
             description="Remove the video and its scores"
             onPress={() => closeSheetThen(onDelete)}

@@ -26,7 +26,7 @@ export function CardKeyNumbers({ keyNumbers }: { keyNumbers: KeyNumbers }): Reac
           style={[styles.column, index > 0 && styles.separator]}
         >
           <CardText style={styles.label}>{KEY_NUMBER_LABELS[name]}</CardText>
-          <CardText style={textStyles.numberMedium}>{formatKeyNumber(name, keyNumbers[name])}</CardText>
+          <CardText style={styles.value}>{formatKeyNumber(name, keyNumbers[name])}</CardText>
           <CardText style={styles.caption}>{KEY_NUMBER_CAPTIONS[name]}</CardText>
         </View>
       ))}
@@ -39,5 +39,6 @@ const styles = StyleSheet.create({
   column: { flexGrow: 1, alignItems: 'center' },
   separator: { borderLeftWidth: 1, borderColor: applyOpacity(colors.white, 0.28) },
   label: { ...textStyles.caption, fontFamily: fontFamilies.extraBold, color: colors.white },
+  value: { ...textStyles.numberMedium, fontVariant: ['proportional-nums'] },
   caption: { ...textStyles.caption, fontFamily: fontFamilies.medium, color: colors.white },
 });

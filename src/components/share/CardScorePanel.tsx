@@ -58,8 +58,8 @@ export function CardScorePanel({ session }: { session: Session }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: spacing.lg, paddingVertical: 20, borderRadius: radii.card, overflow: 'hidden' },
-  ringCenter: { position: 'absolute', top: 116, right: 44 },
+  panel: { gap: spacing.md, paddingVertical: spacing.lg, borderRadius: radii.card, overflow: 'hidden' },
+  ringCenter: { position: 'absolute', top: 104, right: 44 },
   ring: {
     position: 'absolute',
     borderRadius: radii.pill,
@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
   result: { paddingHorizontal: 20 },
   label: { ...textStyles.sectionLabel, letterSpacing: 2, color: colors.white },
   scoreRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm, marginVertical: -6 },
-  score: { ...textStyles.numberLarge, fontSize: 64 },
+  score: { ...textStyles.numberLarge, fontSize: 64, fontVariant: ['proportional-nums'] },
   missingScore: { ...textStyles.tabTitle, marginVertical: spacing.sm },
 });
