@@ -14,7 +14,7 @@ beforeEach(async () => {
 });
 
 async function openRenameSheet() {
-  fireEvent.press(screen.getByTestId('rename-swipe-action', { includeHiddenElements: true }));
+  fireEvent(screen.getByTestId('library-row'), 'swipeableWillOpen', 'right');
   await advanceTime(0);
 }
 

@@ -16,7 +16,7 @@ export function EmptyHome(): ReactElement {
   return (
     <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]} testID="empty-home">
       <Panel style={styles.introduction}>
-        <SwingIllustration size={128} />
+        <SwingIllustration size={112} />
         <View style={styles.introductionText}>
           <Text role="heading" style={textStyles.sheetTitle}>
             Grade your first swings

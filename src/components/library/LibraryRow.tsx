@@ -1,6 +1,10 @@
 import * as Haptics from 'expo-haptics';
 import { memo, useRef, type ReactElement, type RefObject } from 'react';
-import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { StyleSheet } from 'react-native';
+import ReanimatedSwipeable, {
+  SwipeDirection,
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { useDeleteSession } from '@/src/hooks/use-delete-session';
 import type { Session } from '@/src/storage/session-schema';
@@ -42,6 +46,12 @@ export const LibraryRow = memo(function LibraryRow({
     swipedRowRef.current = { sessionId: session.id, close: () => swipeableRef.current?.close() };
   }
 
+  function handleSwipeRelease(direction: SwipeDirection): void {
+    void Haptics.selectionAsync();
+    // The swipeable's right action container covers its left action and intercepts presses on it.
+    if (direction === SwipeDirection.RIGHT) runAction('rename');
+  }
+
   function handleSwipeClose(): void {
     isSwipedRef.current = false;
   }
@@ -62,11 +72,12 @@ export const LibraryRow = memo(function LibraryRow({
   return (
     <ReanimatedSwipeable
       ref={swipeableRef}
+      containerStyle={styles.container}
       overshootFriction={8}
       onSwipeableOpenStartDrag={handleSwipeStart}
-      onSwipeableWillOpen={() => void Haptics.selectionAsync()}
+      onSwipeableWillOpen={handleSwipeRelease}
       onSwipeableClose={handleSwipeClose}
-      renderLeftActions={() => <SwipeAction name="rename" onPress={() => runAction('rename')} />}
+      renderLeftActions={() => <SwipeAction name="rename" />}
       renderRightActions={() => <SwipeAction name="delete" onPress={() => runAction('delete')} />}
       testID="library-row"
     >
@@ -79,4 +90,8 @@ export const LibraryRow = memo(function LibraryRow({
       />
     </ReanimatedSwipeable>
   );
+});
+
+const styles = StyleSheet.create({
+  container: { overflow: 'visible' },
 });

@@ -34,7 +34,7 @@ export function SessionListItem({ session, ...targetProps }: SessionListItemProp
             {session.name}
           </Text>
           <Text style={textStyles.caption}>
-            {formatDateAndTime(session.createdAt)} · {formatDuration(session.durationMs)}
+            {formatDateAndTime(session.createdAt)} · {formatDuration(session.durationMs)} clip
           </Text>
           <Text style={[textStyles.label, session.status !== 'ready' && styles.unfinishedResult]}>
             {formatResult(session)}

@@ -11,7 +11,8 @@ import { ROW_ACTIONS, type RowActionName } from './row-actions';
 
 interface SwipeActionProps {
   name: RowActionName;
-  onPress: () => void;
+  /** Omit it for an action that the swipe itself triggers. */
+  onPress?: () => void;
 }
 
 /** Hidden from screen readers, which use the row's accessibility actions instead. */
