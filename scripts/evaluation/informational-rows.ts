@@ -1,7 +1,14 @@
+import { downsampleTrack, slowTrack } from '@/test/fixtures/track-timing';
 import { mirrorTrack } from '@/test/fixtures/track-transforms';
 import { collectMatches, evaluateClip, evaluateVariant, type ClipResult } from './clip-result';
 import type { FootageClip, MocapClip } from './dataset';
-import { computeArmAccuracy, computePrecision, computeRecall, computeShare } from './measures';
+import {
+  computeArmAccuracy,
+  computeFlaggedShare,
+  computePrecision,
+  computeRecall,
+  computeShare,
+} from './measures';
 import { projectNoisyClip, type CameraOptions } from './projection';
 import { computeScoreError } from './score-errors';
 import { createRow, type Row } from './table';
@@ -35,13 +42,31 @@ function buildCameraRows(name: string, results: ClipResult<MocapClip>[]): Row[] 
 function buildFootageRows(clips: FootageClip[]): Row[] {
   const sideOnMatches = collectMatches(clips.filter(({ view }) => view === 'side').map(evaluateClip));
   const gradedShare = computeShare(sideOnMatches, ({ swing }) => swing.graded);
-  return [createRow('Footage: side-on swings graded', gradedShare, 'share')];
+  const allLabelResults = clips.map((clip) =>
+    evaluateClip({ ...clip, swings: clip.swings.map((swing) => ({ ...swing, unsure: false })) }),
+  );
+  const downsampledResults = evaluateVariant(clips, ({ track }) => downsampleTrack(track, 15));
+  return [
+    createRow('Footage: side-on swings graded', gradedShare, 'share'),
+    createRow('Footage: recall including unsure labels', computeRecall(allLabelResults), 'share'),
+    createRow('Footage at 15 fps: precision', computePrecision(downsampledResults), 'share'),
+    createRow('Footage at 15 fps: recall', computeRecall(downsampledResults), 'share'),
+  ];
+}
+
+function buildSlowMotionRow(clips: MocapClip[], factor: number): Row {
+  const results = evaluateVariant(
+    clips.filter(({ swings }) => swings.length > 0),
+    (clip) => slowTrack(projectNoisyClip(clip, { fps: 30 * factor }), factor),
+  );
+  return createRow(`Motion capture slowed ${factor}x: clips flagged`, computeFlaggedShare(results), 'share');
 }
 
 /** Returns the rows without a target, which show how the analysis transfers to other cameras. */
 export function buildInformationalRows(footageClips: FootageClip[], mocapClips: MocapClip[]): Row[] {
   return [
     ...buildFootageRows(footageClips.filter(({ slowMotion }) => !slowMotion)),
+    ...[2, 4, 8].map((factor) => buildSlowMotionRow(mocapClips, factor)),
     ...buildCameraRows('Left-hander', mocapClips.map(createLeftHandedClip).map(evaluateClip)),
     ...Object.entries(CAMERAS).flatMap(([name, options]) => {
       const results = evaluateVariant(mocapClips, (clip) => projectNoisyClip(clip, options));

@@ -18,7 +18,7 @@ import {
   computeScoreError,
   computeWrongFocusShare,
 } from './score-errors';
-import { createRow, requireAtLeast, requireAtMost, type Row } from './table';
+import { createRow, requireAtLeast, requireAtMost, type Row, type Target } from './table';
 
 const SWAP_DURATION_MS = 100;
 /** Shorter than a swing's window, so that every swing contains a swap. */

@@ -1,4 +1,5 @@
 import { generatePlayerTrack } from '@/test/fixtures/player-track';
+import { concatenateTracks, slowTrack, trimTrack } from '@/test/fixtures/track-timing';
 import { analyzeSamples } from './analyze-samples';
 import { trackPlayer } from './analyze-track';
 import { NO_CORRECTIONS } from './types';
@@ -33,10 +34,10 @@ describe('excluded swings', () => {
 
 describe('slow motion', () => {
   const track = generatePlayerTrack({ fps: 60 });
-  const slowTrack = { ...track, frames: track.frames.map((frame) => ({ ...frame, tMs: frame.tMs * 4 })) };
+  const slowMotionTrack = slowTrack(track, 4);
 
   test('a suspected clip reports no score', () => {
-    expect(analyzeWithCorrections(slowTrack).summary).toMatchObject({
+    expect(analyzeWithCorrections(slowMotionTrack).summary).toMatchObject({
       slowMotionSuspected: true,
       medianScore: null,
       gradedSwingCount: 0,
@@ -45,7 +46,7 @@ describe('slow motion', () => {
   });
 
   test('a stated factor of 1 clears the suspicion', () => {
-    expect(analyzeWithCorrections(slowTrack, { slowMotionFactor: 1 }).summary.slowMotionSuspected).toBe(
+    expect(analyzeWithCorrections(slowMotionTrack, { slowMotionFactor: 1 }).summary.slowMotionSuspected).toBe(
       false,
     );
   });
@@ -53,18 +54,25 @@ describe('slow motion', () => {
   test('the true factor gives the real-time swing, on the video timeline', () => {
     const [swing] = analyzeWithCorrections(track).swings;
 
-    expect(analyzeWithCorrections(slowTrack, { slowMotionFactor: 4 }).swings).toEqual([
+    expect(analyzeWithCorrections(slowMotionTrack, { slowMotionFactor: 4 }).swings).toEqual([
       { ...swing, startMs: swing.startMs * 4, peakMs: swing.peakMs * 4, endMs: swing.endMs * 4 },
     ]);
   });
 
   test('an excluded time is on the video timeline', () => {
-    const { swings } = analyzeWithCorrections(slowTrack, {
+    const { swings } = analyzeWithCorrections(slowMotionTrack, {
       slowMotionFactor: 4,
       excludedPeakTimesMs: [8000],
     });
 
     expect(swings).toMatchObject([{ excluded: true }]);
+  });
+
+  test('a long slow-motion clip with scene cuts is suspected', () => {
+    const shot = trimTrack(slowMotionTrack, { startMs: 6000, endMs: 10_000 });
+    const longTrack = Array(20).fill(shot).reduce(concatenateTracks);
+
+    expect(analyzeWithCorrections(longTrack).summary.slowMotionSuspected).toBe(true);
   });
 
   test('a long real-time clip with one swing is not suspected', () => {

@@ -16,6 +16,8 @@ const REACQUISITION_TIMEOUT_MS = 1000;
 /** A reacquired box is within this many box heights of the last one, and within this ratio of its height. */
 const MAX_REACQUISITION_DISTANCE_HEIGHTS = 0.75;
 const MAX_REACQUISITION_HEIGHT_RATIO = 1.5;
+/** A tracked person is in the background when the clearest person is this many times as tall. */
+const MIN_FOREGROUND_HEIGHT_RATIO = 2.5;
 
 export interface PlayerTracker {
   /** Selects the player among `frame.people`. Frames must arrive in ascending time. */
@@ -51,17 +53,23 @@ function findLastDetection(samples: JointSamples): LastDetection | null {
 }
 
 function selectPlayer({ tMs, people }: PoseFrame, lastDetection: LastDetection | null): TrackedFrame {
-  if (!lastDetection) return { tMs, trackId: 0, person: findMaxBy(people, computeSelectionScore) };
+  const clearestPerson = findMaxBy(people, computeSelectionScore);
+  if (!lastDetection) return { tMs, trackId: 0, person: clearestPerson };
 
   const { trackId, box } = lastDetection;
+  if (!clearestPerson) return { tMs, trackId, person: null };
+
+  const newTrackFrame = { tMs, trackId: trackId + 1, person: clearestPerson };
   const overlappingPerson = findOverlappingPerson(people, box);
-  if (overlappingPerson) return { tMs, trackId, person: overlappingPerson };
+  if (overlappingPerson) {
+    // A player who enters the frame late takes the track from a person on another court.
+    const trackedHeight = Math.max(box.height, overlappingPerson.box.height);
+    const isInBackground = clearestPerson.box.height >= MIN_FOREGROUND_HEIGHT_RATIO * trackedHeight;
+    return isInBackground ? newTrackFrame : { tMs, trackId, person: overlappingPerson };
+  }
 
   const hasTimedOut = tMs - lastDetection.tMs > REACQUISITION_TIMEOUT_MS;
-  if (hasTimedOut && people.length > 0) {
-    return { tMs, trackId: trackId + 1, person: findMaxBy(people, computeSelectionScore) };
-  }
-  return { tMs, trackId, person: findNearbyPerson(people, box) };
+  return hasTimedOut ? newTrackFrame : { tMs, trackId, person: findNearbyPerson(people, box) };
 }
 
 /** Returns mean joint confidence times box area. An undetected joint has confidence 0. */

@@ -32,6 +32,42 @@ test('a fast movement of one torso is no swing', () => {
   expect(detectMovements([{ peakMs: 2000, distancePx: 100, durationMs: 100 }])).toEqual([]);
 });
 
+test('a jump of two torsos in one frame is no swing', () => {
+  expect(detectMovements([{ peakMs: 2010, durationMs: 10 }])).toEqual([]);
+});
+
+describe('a movement of about 5 torsos per second', () => {
+  const slowMovement = { peakMs: 3000, distancePx: -200, durationMs: 650 };
+
+  test('is a swing on its own', () => {
+    expect(detectMovements([slowMovement])).toMatchObject([{ peakMs: 3000 }]);
+  });
+
+  test('is no swing near a stroke that is more than twice as fast', () => {
+    expect(detectMovements([{ peakMs: 1000, distancePx: 300 }, slowMovement])).toMatchObject([
+      { peakMs: 1000 },
+    ]);
+  });
+});
+
+test('a toss that is faster than its serve is merged into the serve', () => {
+  const getPose = (timeMs) => {
+    const tossRisePx = computeDisplacement(timeMs, { peakMs: 1000, distancePx: 220, durationMs: 250 });
+    const tossDropPx = computeDisplacement(timeMs, { peakMs: 1900, distancePx: 220, durationMs: 1000 });
+    const serveDropPx = computeDisplacement(timeMs, { peakMs: 2300, distancePx: 220, durationMs: 350 });
+    const serveRisePx = computeDisplacement(timeMs, { peakMs: 1600, distancePx: 220, durationMs: 1000 });
+    return {
+      leftWrist: [460, 500 - tossRisePx + tossDropPx],
+      rightWrist: [540, 500 - serveRisePx + serveDropPx],
+    };
+  };
+  const body = createFigureBody(getPose, { durationMs: 4000 });
+
+  expect(detectSwings(body, computeWristMotion(body), 'auto')).toMatchObject([
+    { peakMs: 2300, type: 'serve', hittingArm: 'right' },
+  ]);
+});
+
 test('a fast backswing is merged into its stroke', () => {
   const backswing = { peakMs: 1200, distancePx: -200, durationMs: 400 };
 
@@ -54,8 +90,8 @@ test('a swing whose wrist is missing for 200 ms around the peak is still detecte
 });
 
 test.each([
-  [0.2, 'groundstroke'],
-  [0.3, 'serve'],
+  [0.4, 'groundstroke'],
+  [0.5, 'serve'],
 ])('a wrist %d torso above the head makes a %s', (heightTorso, type) => {
   expect(detectMovements([{ peakMs: 2000 }], { wristY: 360 - 100 * heightTorso })).toMatchObject([{ type }]);
 });

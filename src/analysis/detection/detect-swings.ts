@@ -1,8 +1,9 @@
 import type { BodySeries } from '@/src/analysis/body/body-series';
 import { ARMS, type Arm, type HandedHint, type SwingType } from '@/src/analysis/types';
 import { findCandidates } from './candidates';
-import { inferDominantArm, isTwoHandedSwing } from './hitting-arm';
+import { collectArmEvidence, inferHittingArm } from './hitting-arm';
 import { mergeCandidates } from './merge-candidates';
+import { findNearbyStrokes, removeIncidentalMovements } from './nearby-strokes';
 import type { WristMotion } from './wrist-motion';
 
 export interface DetectedSwing {
@@ -17,16 +18,16 @@ export interface DetectedSwing {
 
 /** Returns the session's swings in ascending time. */
 export function detectSwings(body: BodySeries, motion: WristMotion, handedHint: HandedHint): DetectedSwing[] {
-  const strokes = mergeCandidates(findCandidates(motion, body.timeline), body, motion).map((stroke) => ({
+  const movements = mergeCandidates(findCandidates(motion, body.timeline), body, motion);
+  const strokes = removeIncidentalMovements(movements).map((stroke) => ({
     ...stroke,
-    activeArm: stroke.servingArm ?? stroke.fasterArm,
-    isTwoHanded: !stroke.servingArm && isTwoHandedSwing(motion, body.timeline, stroke.peakIndex),
+    ...collectArmEvidence(stroke, body, motion),
   }));
-  const dominantArm = inferDominantArm(strokes);
 
-  return strokes.map(({ peakIndex, peakMs, servingArm, activeArm, isTwoHanded }) => {
-    const inferredArm = isTwoHanded ? dominantArm : activeArm;
-    const hittingArm = handedHint === 'auto' ? inferredArm : handedHint;
+  return strokes.map((stroke) => {
+    const { peakIndex, peakMs, servingArm, isTwoHanded } = stroke;
+    const hittingArm =
+      handedHint === 'auto' ? inferHittingArm(stroke, findNearbyStrokes(strokes, stroke)) : handedHint;
     const type = servingArm ? 'serve' : 'groundstroke';
     return { peakIndex, peakMs, type, hittingArm, racketArms: isTwoHanded ? ARMS : [hittingArm] };
   });

@@ -1,15 +1,18 @@
-import { inferDominantArm } from './hitting-arm';
+import { inferHittingArm } from './hitting-arm';
 
-test('one-handed swings decide the dominant arm', () => {
-  const swings = [
-    { activeArm: 'left', isTwoHanded: false },
-    { activeArm: 'left', isTwoHanded: true },
-    { activeArm: 'left', isTwoHanded: true },
-  ];
+function inferFirstArm(armVotes) {
+  const strokes = armVotes.map((armVote) => ({ armVote, isTwoHanded: false }));
+  return inferHittingArm(strokes[0], strokes);
+}
 
-  expect(inferDominantArm(swings)).toBe('left');
+test('a decisive stroke keeps its arm among strokes of the other arm', () => {
+  expect(inferFirstArm([-0.5, 1, 1])).toBe('left');
 });
 
-test('with only two-handed swings, the slower arm is dominant', () => {
-  expect(inferDominantArm([{ activeArm: 'right', isTwoHanded: true }])).toBe('left');
+test('an ambiguous stroke takes the arm of the nearby strokes', () => {
+  expect(inferFirstArm([0.2, -0.7])).toBe('left');
+});
+
+test('a tie gives the right arm', () => {
+  expect(inferFirstArm([0])).toBe('right');
 });

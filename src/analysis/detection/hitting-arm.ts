@@ -1,48 +1,67 @@
-import { mapFrameRange } from '@/src/analysis/series/series';
+import type { BodySeries } from '@/src/analysis/body/body-series';
+import { findMaximum, mapFrameRange } from '@/src/analysis/series/series';
 import { computeMedian } from '@/src/analysis/series/statistics';
 import { findFrameRange, type Timeline, type TimeWindow } from '@/src/analysis/series/timeline';
 import type { Arm } from '@/src/analysis/types';
+import type { Stroke } from './merge-candidates';
 import type { WristMotion } from './wrist-motion';
 
 const MAX_TWO_HANDED_WRIST_DISTANCE_TORSO = 0.5;
-const GRIP_WINDOW: TimeWindow = { startMs: -200, endMs: 100 };
+const FORWARD_SWING_WINDOW: TimeWindow = { startMs: -200, endMs: 100 };
+/** A two-handed stroke is nearly always a backhand, but not always, so its vote is not decisive. */
+const TWO_HANDED_VOTE = 0.25;
+/** A wrist that is twice as fast as the other holds the racket, whatever the nearby strokes show. */
+const MIN_DECISIVE_VOTE = 0.5;
 
-/** What one swing shows about the racket arm. */
+/** What one stroke shows about the racket arm. */
 export interface ArmEvidence {
-  /** The serving arm of a serve, and the faster arm of a groundstroke. */
-  activeArm: Arm;
+  /** From -1 for certainly the left arm to 1 for certainly the right arm. */
+  armVote: number;
   isTwoHanded: boolean;
 }
 
-export function isTwoHandedSwing(
-  { left, right }: WristMotion,
-  timeline: Timeline,
-  peakIndex: number,
-): boolean {
-  const wristDistances = mapFrameRange(findFrameRange(timeline, peakIndex, GRIP_WINDOW), (index) =>
+function computeWristDistance({ left, right }: WristMotion, timeline: Timeline, peakIndex: number): number {
+  const distances = mapFrameRange(findFrameRange(timeline, peakIndex, FORWARD_SWING_WINDOW), (index) =>
     Math.hypot(
       right.position.x[index] - left.position.x[index],
       right.position.y[index] - left.position.y[index],
     ),
   );
-  return computeMedian(wristDistances) <= MAX_TWO_HANDED_WRIST_DISTANCE_TORSO;
+  return computeMedian(distances);
 }
 
-function countActiveArm(swings: readonly ArmEvidence[], arm: Arm): number {
-  return swings.filter(({ activeArm }) => activeArm === arm).length;
+/** Returns the right wrist's top speed minus the left's, as a share of the higher. A missing wrist has speed 0. */
+function computeSpeedVote({ left, right }: WristMotion, timeline: Timeline, peakIndex: number): number {
+  const range = findFrameRange(timeline, peakIndex, FORWARD_SWING_WINDOW);
+  const leftSpeed = findMaximum(left.speed, range).value || 0;
+  const rightSpeed = findMaximum(right.speed, range).value || 0;
+  return (rightSpeed - leftSpeed) / Math.max(leftSpeed, rightSpeed);
 }
 
-/**
- * Returns the majority arm of the one-handed swings. Without a majority it returns the arm that is usually
- * slower in two-handed swings, because the racket hand is nearer the end of the grip. A tie gives the right arm.
- */
-export function inferDominantArm(swings: readonly ArmEvidence[]): Arm {
-  const oneHandedSwings = swings.filter(({ isTwoHanded }) => !isTwoHanded);
-  const rightMargin = countActiveArm(oneHandedSwings, 'right') - countActiveArm(oneHandedSwings, 'left');
-  if (rightMargin !== 0) return rightMargin > 0 ? 'right' : 'left';
+/** In a backhand the hands move along the shoulder line toward the racket arm's side, from any viewpoint. */
+function computeBackhandVote(
+  { peakIndex, fasterArm }: Stroke,
+  body: BodySeries,
+  motion: WristMotion,
+): number {
+  const alignments = mapFrameRange(
+    findFrameRange(body.timeline, peakIndex, FORWARD_SWING_WINDOW),
+    (index) => motion[fasterArm].velocity.x[index] * body.shoulderVector.x[index] || 0,
+  );
+  return TWO_HANDED_VOTE * Math.sign(alignments.reduce((sum, alignment) => sum + alignment, 0));
+}
 
-  const twoHandedSwings = swings.filter(({ isTwoHanded }) => isTwoHanded);
-  return countActiveArm(twoHandedSwings, 'right') > countActiveArm(twoHandedSwings, 'left')
-    ? 'left'
-    : 'right';
+export function collectArmEvidence(stroke: Stroke, body: BodySeries, motion: WristMotion): ArmEvidence {
+  if (stroke.servingArm) return { armVote: stroke.servingArm === 'right' ? 1 : -1, isTwoHanded: false };
+
+  const speedVote = computeSpeedVote(motion, body.timeline, stroke.peakIndex);
+  const isTwoHanded =
+    computeWristDistance(motion, body.timeline, stroke.peakIndex) <= MAX_TWO_HANDED_WRIST_DISTANCE_TORSO;
+  return { armVote: isTwoHanded ? computeBackhandVote(stroke, body, motion) : speedVote, isTwoHanded };
+}
+
+/** Returns the arm of a decisive `stroke`, or else of the sum of `nearbyStrokes`. A tie gives the right arm. */
+export function inferHittingArm(stroke: ArmEvidence, nearbyStrokes: readonly ArmEvidence[]): Arm {
+  const voters = Math.abs(stroke.armVote) >= MIN_DECISIVE_VOTE ? [stroke] : nearbyStrokes;
+  return voters.reduce((sum, { armVote }) => sum + armVote, 0) >= 0 ? 'right' : 'left';
 }

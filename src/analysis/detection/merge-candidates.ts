@@ -1,14 +1,16 @@
 import type { BodySeries } from '@/src/analysis/body/body-series';
+import type { TimeWindow } from '@/src/analysis/series/timeline';
 import { MIN_SWING_INTERVAL_MS } from '@/src/analysis/swing-window';
 import type { Arm } from '@/src/analysis/types';
 import type { Candidate } from './candidates';
-import { findServingArm } from './swing-type';
+import { findServingArm, isArmRaised } from './swing-type';
 import type { WristMotion } from './wrist-motion';
 
 /** A backswing or a recovery peaks within this time of its stroke. */
-const STROKE_RADIUS_MS = 1200;
+const STROKE_RADIUS_MS = 1350;
 /** A toss peaks within this time before its serve. */
 const MAX_TOSS_LEAD_MS = 2000;
+const TOSS_RISE_WINDOW: TimeWindow = { startMs: 0, endMs: 500 };
 /** A second stroke inside `STROKE_RADIUS_MS` must repeat this share of the first one's velocity. */
 const MIN_REPEATED_VELOCITY_SHARE = 0.8;
 
@@ -32,19 +34,33 @@ function isPartOfStroke(candidate: Candidate, stroke: Stroke, motion: WristMotio
   return leadMs > -STROKE_RADIUS_MS && leadMs < (stroke.servingArm ? MAX_TOSS_LEAD_MS : STROKE_RADIUS_MS);
 }
 
+/** A toss can be faster than its serve. It raises one arm overhead, and then the other arm serves. */
+function isToss(candidate: Stroke, candidates: readonly Stroke[], body: BodySeries): boolean {
+  if (candidate.servingArm || !isArmRaised(body, candidate.fasterArm, candidate.peakIndex, TOSS_RISE_WINDOW))
+    return false;
+  return candidates.some(({ peakMs, servingArm }) => {
+    const leadMs = peakMs - candidate.peakMs;
+    return servingArm && servingArm !== candidate.fasterArm && leadMs > 0 && leadMs < MAX_TOSS_LEAD_MS;
+  });
+}
+
 /** Keeps the fastest candidate of each stroke, by non-maximum suppression. Returns them in ascending time. */
 export function mergeCandidates(
   candidates: readonly Candidate[],
   body: BodySeries,
   motion: WristMotion,
 ): Stroke[] {
-  const fastestFirst = [...candidates].sort(
-    (first, second) => second.speedTorsoPerSec - first.speedTorsoPerSec,
-  );
+  const typedCandidates = candidates.map((candidate) => ({
+    ...candidate,
+    servingArm: findServingArm(body, candidate.peakIndex),
+  }));
+  const fastestFirst = typedCandidates
+    .filter((candidate) => !isToss(candidate, typedCandidates, body))
+    .sort((first, second) => second.speedTorsoPerSec - first.speedTorsoPerSec);
   const strokes: Stroke[] = [];
   for (const candidate of fastestFirst) {
     if (strokes.some((stroke) => isPartOfStroke(candidate, stroke, motion))) continue;
-    strokes.push({ ...candidate, servingArm: findServingArm(body, candidate.peakIndex) });
+    strokes.push(candidate);
   }
   return strokes.sort((first, second) => first.peakMs - second.peakMs);
 }
