@@ -20,8 +20,8 @@ test('a strength starts at 70 and a focus item below 50', () => {
   ]);
 });
 
-test('applies the thresholds to the rounded median', () => {
-  expect(listCoaching({ legDrive: 69.6, handSpeed: 49.6 })).toEqual(['strength legDrive']);
+test('applies the thresholds to the unrounded median', () => {
+  expect(listCoaching({ legDrive: 69.6, handSpeed: 49.6 })).toEqual(['focus handSpeed']);
 });
 
 test('lists the three highest strengths, highest first', () => {

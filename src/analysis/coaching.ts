@@ -1,8 +1,8 @@
 import { COMPONENT_NAMES, type CoachingItem, type ComponentMedians, type ComponentName } from './types';
 
-/** A component whose rounded median is at least this is a strength. */
+/** A component whose median is at least this is a strength. */
 export const STRENGTH_THRESHOLD = 70;
-/** A component whose rounded median is below this is a focus item. */
+/** A component whose median is below this is a focus item. */
 export const FOCUS_THRESHOLD = 50;
 const MAX_ITEMS_PER_KIND = 3;
 
@@ -75,14 +75,11 @@ function createItems(kind: CoachingItem['kind'], components: RankedComponent[]):
     .map(({ component }) => ({ kind, component, text: COACHING_TEMPLATES[component][kind] }));
 }
 
-/**
- * Returns the strengths, highest first, then the focus items, lowest first. The thresholds apply to a median as
- * every screen displays it, rounded to an integer: 49.6 is displayed as 50, so it is not a focus item.
- */
+/** Returns the strengths, highest first, then the focus items, lowest first. */
 export function buildCoaching(medians: ComponentMedians): CoachingItem[] {
   const components = rankComponents(medians);
-  const strengths = components.filter(({ median }) => Math.round(median) >= STRENGTH_THRESHOLD).reverse();
-  const weaknesses = components.filter(({ median }) => Math.round(median) < FOCUS_THRESHOLD);
+  const strengths = components.filter(({ median }) => median >= STRENGTH_THRESHOLD).reverse();
+  const weaknesses = components.filter(({ median }) => median < FOCUS_THRESHOLD);
   return [...createItems('strength', strengths), ...createItems('focus', weaknesses)];
 }
 

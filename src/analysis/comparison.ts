@@ -1,3 +1,4 @@
+import { getDisplayedScore } from './displayed-score';
 import { createRecord } from './records';
 import type { ComponentName, KeyNumbers, MetricName, SessionSummary } from './types';
 
@@ -42,9 +43,9 @@ export interface SessionComparison {
 
 export function compareSessions(before: SessionSummary, after: SessionSummary): SessionComparison {
   return {
-    score: compareMagnitudes(before.medianScore, after.medianScore),
+    score: compareScores(before.medianScore, after.medianScore),
     components: createRecord(COMPARED_COMPONENT_NAMES, (name) =>
-      compareMagnitudes(before.componentMedians[name], after.componentMedians[name]),
+      compareScores(before.componentMedians[name], after.componentMedians[name]),
     ),
     swingAngles: createRecord(COMPARED_SWING_ANGLE_NAMES, (name) =>
       compareMagnitudes(before.keyNumberMedians[name], after.keyNumberMedians[name]),
@@ -55,9 +56,15 @@ export function compareSessions(before: SessionSummary, after: SessionSummary): 
   };
 }
 
-function compareMagnitudes(beforeValue: number | null, afterValue: number | null): ValueComparison {
-  const before = roundMagnitude(beforeValue);
-  const after = roundMagnitude(afterValue);
+export function compareScores(before: number | null, after: number | null): ValueComparison {
+  return compareIntegers(getDisplayedScore(before), getDisplayedScore(after));
+}
+
+function compareMagnitudes(before: number | null, after: number | null): ValueComparison {
+  return compareIntegers(roundMagnitude(before), roundMagnitude(after));
+}
+
+function compareIntegers(before: number | null, after: number | null): ValueComparison {
   return { before, after, delta: before === null || after === null ? null : after - before };
 }
 

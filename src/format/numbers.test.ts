@@ -17,7 +17,8 @@ test('formatNumber pads to fractionDigits and appends the suffix', () => {
 
 test.each([
   [0, '0'],
-  [69.5, '70'],
+  [69.9, '69'],
+  [59.99999999999999, '60'],
 ])('formatScore formats %p as %s', (score, expected) => {
   expect(formatScore(score)).toBe(expected);
 });

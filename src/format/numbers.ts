@@ -1,3 +1,5 @@
+import { getDisplayedScore } from '@/src/analysis/displayed-score';
+
 export const MISSING_VALUE = '–';
 
 /** Returns `MISSING_VALUE`, without `suffix`, when `value` is null or not finite. */
@@ -9,7 +11,7 @@ export function formatNumber(value: number | null, fractionDigits: number, suffi
 }
 
 export function formatScore(score: number | null): string {
-  return formatNumber(score, 0);
+  return formatNumber(getDisplayedScore(score), 0);
 }
 
 export function formatDegrees(degrees: number | null): string {

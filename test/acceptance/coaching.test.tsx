@@ -53,7 +53,7 @@ test('omits the next step when there is a focus item', async () => {
 
 test('displays no median that contradicts its section', async () => {
   await openCoaching([
-    createSwing({ components: { turn: 69.6, legDrive: 49.6, bodyLed: 49.4, handSpeed: 69.4 } }),
+    createSwing({ components: { turn: 70.4, legDrive: 50.4, bodyLed: 49.6, handSpeed: 69.6 } }),
   ]);
 
   expect(listCardLabels('strength')).toEqual(['Shoulder turn: 70']);

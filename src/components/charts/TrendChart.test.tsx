@@ -56,8 +56,8 @@ test('shows the latest and the best score', async () => {
 
 test.each([
   [[60, 67], 'Up 7 on the session before'],
-  [[90, 70.5, 70], 'Down 1 on the session before'],
-  [[69.5, 70], 'Same as the session before'],
+  [[90, 70, 69.5], 'Down 1 on the session before'],
+  [[70.5, 70], 'Same as the session before'],
   [[70], 'Film again to see your progress'],
 ])('describes the change of the displayed scores %j', async (scores, expectedText) => {
   await renderTrend(scores);

@@ -1,3 +1,4 @@
+import { compareScores } from '@/src/analysis/comparison';
 import { clamp } from '@/src/analysis/series/statistics';
 import { formatScore } from '@/src/format/numbers';
 import { formatDate } from '@/src/format/time';
@@ -58,7 +59,7 @@ export function buildTrendModel(points: readonly TrendPoint[]): ChartModel {
 export function computeScoreChange(points: readonly TrendPoint[]): number | null {
   if (points.length < 2) return null;
   const [previous, latest] = points.slice(-2);
-  return Math.round(latest.score) - Math.round(previous.score);
+  return compareScores(previous.score, latest.score).delta;
 }
 
 /** Returns the chart's accessibility label. Of a long trend, it lists the first and the most recent points. */

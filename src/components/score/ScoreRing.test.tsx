@@ -38,8 +38,8 @@ test('leaves a quarter of the circumference empty for a score of 75', () => {
   expect(fill).toHaveAnimatedProps({ strokeDashoffset: SMALL_CIRCUMFERENCE / 4 });
 });
 
-test('selects the colour from the rounded score', () => {
+test('selects the colour of the displayed score', () => {
   render(<ScoreRing score={69.5} size="small" />);
 
-  expect(screen.getByTestId('ring-track').props.stroke.payload).toBe(processColor(colors.success));
+  expect(screen.getByTestId('ring-track').props.stroke.payload).toBe(processColor(colors.warning));
 });

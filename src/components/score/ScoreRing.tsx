@@ -23,8 +23,7 @@ interface ScoreRingProps {
 
 export function ScoreRing({ score, size, testID }: ScoreRingProps): ReactElement {
   const { diameter, strokeWidth, textStyle } = SIZES[size];
-  // A median of 69.5 is displayed as 70, so it takes the colour of 70.
-  const color = getScoreColor(score === null ? null : Math.round(score));
+  const color = getScoreColor(score);
 
   return (
     <ConcentricRings
