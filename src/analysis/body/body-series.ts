@@ -1,4 +1,4 @@
-import { computeRunningMedian } from '@/src/analysis/series/filters';
+import { computeRunningMean, computeRunningMedian } from '@/src/analysis/series/filters';
 import type { Series } from '@/src/analysis/series/series';
 import { computeMedian } from '@/src/analysis/series/statistics';
 import type { Timeline } from '@/src/analysis/series/timeline';
@@ -9,13 +9,17 @@ import {
   subtractVectors,
   type VectorSeries,
 } from '@/src/analysis/series/vectors';
-import { computeRates } from '@/src/analysis/series/velocity';
+import { computeSpeeds } from '@/src/analysis/series/velocity';
 import type { Arm } from '@/src/analysis/types';
 import { computeTorsoVectors, type JointSeries } from './joint-series';
 import { computeWristHeights } from './wrist-height';
 
 const LOCAL_TORSO_RADIUS_MS = 1000;
-const LINE_SMOOTHING_RADIUS_MS = 100;
+/** A running median removes detector errors from the shoulder and hip lines, then a running mean removes jitter. */
+const LINE_OUTLIER_RADIUS_MS = 67;
+const LINE_SMOOTHING_RADIUS_MS = 45;
+/** Detectors stall and then jump while one shoulder hides the other, so a shorter mean measures the detector. */
+const SHOULDER_SPEED_SMOOTHING_MS = 300;
 
 /** The repaired joints, and the series that several stages derive from them. Lengths are in pixels. */
 export interface BodySeries {
@@ -24,15 +28,15 @@ export interface BodySeries {
   /** From mid-hip to mid-shoulder. */
   torsoVector: VectorSeries;
   torsoLength: Series;
-  /** The unit of every length that is stated in torsos. */
+  /** The median over the session. A swing is measured in its own torso length: see `measureTorsoLength`. */
   medianTorsoLength: number;
   /** The player's apparent size, which changes with the distance from the camera. */
   localTorsoLength: Series;
-  /** Right shoulder minus left shoulder, after a running median. */
+  /** Right shoulder minus left shoulder, smoothed. */
   shoulderVector: VectorSeries;
-  /** The unsigned rate of change of `shoulderVector.x`, in pixels per second. */
+  /** The length of the rate of change of `shoulderVector`, in pixels per second. */
   shoulderLineSpeed: Series;
-  /** Right hip minus left hip, after a running median. */
+  /** Right hip minus left hip, smoothed. */
   hipVector: VectorSeries;
   /** Height of each wrist above the head, in torsos. */
   wristHeightTorso: Record<Arm, Series>;
@@ -44,7 +48,12 @@ export function buildBodySeries(joints: JointSeries, timeline: Timeline): BodySe
     length < MIN_SEGMENT_LENGTH_PX ? NaN : length,
   );
   const medianTorsoLength = computeMedian(torsoLength);
-  const smoothAxis = (axis: Series): Series => computeRunningMedian(axis, timeline, LINE_SMOOTHING_RADIUS_MS);
+  const smoothAxis = (axis: Series): Series =>
+    computeRunningMean(
+      computeRunningMedian(axis, timeline, LINE_OUTLIER_RADIUS_MS),
+      timeline,
+      LINE_SMOOTHING_RADIUS_MS,
+    );
   const shoulderVector = mapAxes(subtractVectors(joints.rightShoulder, joints.leftShoulder), smoothAxis);
   return {
     timeline,
@@ -54,7 +63,7 @@ export function buildBodySeries(joints: JointSeries, timeline: Timeline): BodySe
     medianTorsoLength,
     localTorsoLength: computeRunningMedian(torsoLength, timeline, LOCAL_TORSO_RADIUS_MS),
     shoulderVector,
-    shoulderLineSpeed: computeRates(shoulderVector.x, timeline).map(Math.abs),
+    shoulderLineSpeed: computeSpeeds(shoulderVector, timeline, SHOULDER_SPEED_SMOOTHING_MS),
     hipVector: mapAxes(subtractVectors(joints.rightHip, joints.leftHip), smoothAxis),
     wristHeightTorso: computeWristHeights(joints, medianTorsoLength),
   };

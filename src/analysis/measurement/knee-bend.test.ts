@@ -3,10 +3,22 @@ import { measureKneeBend } from './knee-bend';
 const ALL_FRAMES = { startIndex: 0, endIndex: 3 };
 const MISSING_KNEE = Float32Array.of(NaN, NaN, NaN);
 
-test('extension is measured on the more bent knee, after its minimum', () => {
+test('the minimum and the extension can come from different knees', () => {
   const knees = { kneeL: Float32Array.of(175, 120, 140), kneeR: Float32Array.of(130, 150, 180) };
 
-  expect(measureKneeBend(knees, ALL_FRAMES)).toEqual({ minKneeDeg: 120, kneeExtensionDeg: 20 });
+  expect(measureKneeBend(knees, ALL_FRAMES)).toEqual({ minKneeDeg: 120, kneeExtensionDeg: 50 });
+});
+
+test('a deeper flexion on landing does not cancel the extension before it', () => {
+  const knees = { kneeL: MISSING_KNEE, kneeR: Float32Array.of(120, 170, 110) };
+
+  expect(measureKneeBend(knees, ALL_FRAMES).kneeExtensionDeg).toBe(50);
+});
+
+test('a knee that only flexes has no extension', () => {
+  const knees = { kneeL: MISSING_KNEE, kneeR: Float32Array.of(170, 150, 120) };
+
+  expect(measureKneeBend(knees, ALL_FRAMES).kneeExtensionDeg).toBe(0);
 });
 
 test('one visible knee is sufficient', () => {

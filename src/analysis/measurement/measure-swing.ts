@@ -21,7 +21,7 @@ export interface MeasuredSwing extends DetectedSwing {
 
 export function measureSwing(swing: DetectedSwing, body: BodySeries, metrics: FrameMetrics): MeasuredSwing {
   const range = findFrameRange(body.timeline, swing.peakIndex, SWING_WINDOW);
-  const peakSpeedTorsoPerSec = measurePeakSpeed(swing, body, metrics);
+  const peakSpeedTorsoPerSec = measurePeakSpeed(swing, body);
   const { minKneeDeg, kneeExtensionDeg } = measureKneeBend(metrics, range);
   const isServe = swing.type === 'serve';
   return {
@@ -29,13 +29,13 @@ export function measureSwing(swing: DetectedSwing, body: BodySeries, metrics: Fr
     coverage: measureTrackingCoverage(swing, body),
     keyNumbers: {
       peakSpeedTorsoPerSec: toNullable(peakSpeedTorsoPerSec),
-      turnDeg: toNullable(measureTurn(body, range)),
+      turnDeg: toNullable(measureTurn(swing, body)),
       minKneeDeg: toNullable(minKneeDeg),
       finishDeg: toNullable(measureFinish(body, swing.peakIndex)),
     },
     measurements: {
       kneeExtensionDeg: toNullable(kneeExtensionDeg),
-      trunkShare: toNullable(measureTrunkShare(body, swing.peakIndex, peakSpeedTorsoPerSec)),
+      trunkShare: toNullable(measureTrunkShare(swing, body, peakSpeedTorsoPerSec)),
       trophyTiltDeg: isServe ? toNullable(measureTrophyTilt(swing, body)) : null,
       reachTorso: isServe ? toNullable(measureReach(swing, body)) : null,
     },

@@ -4,6 +4,7 @@ import { computeProjectionAngle, MIN_SHOULDER_WIDTH_TORSO } from '@/src/analysis
 import { findMaximum, mapFrameRange } from '@/src/analysis/series/series';
 import { computeMaximum } from '@/src/analysis/series/statistics';
 import { findFrameRange, type TimeWindow } from '@/src/analysis/series/timeline';
+import { measureTorsoLength } from './torso-length';
 
 const TROPHY_WINDOW: TimeWindow = { startMs: -700, endMs: 0 };
 /** The wrist is fastest before or after its highest point, not at it. */
@@ -17,12 +18,13 @@ export function measureTrophyTilt({ peakIndex, hittingArm }: DetectedSwing, body
     mapFrameRange(range, (index) => (hittingArm === 'right' ? y[index] : -y[index])),
   );
   const maxLength = computeMaximum(mapFrameRange(range, (index) => Math.hypot(x[index], y[index])));
-  const shoulderWidth = Math.max(maxLength, MIN_SHOULDER_WIDTH_TORSO * body.medianTorsoLength);
+  const shoulderWidth = Math.max(maxLength, MIN_SHOULDER_WIDTH_TORSO * measureTorsoLength(body, peakIndex));
   return computeProjectionAngle(Math.max(0, maxDrop), shoulderWidth);
 }
 
 /** Returns the greatest height of the hitting wrist above the head, in torsos. */
 export function measureReach({ peakIndex, hittingArm }: DetectedSwing, body: BodySeries): number {
   const range = findFrameRange(body.timeline, peakIndex, REACH_WINDOW);
-  return findMaximum(body.wristHeightTorso[hittingArm], range).value;
+  const heightPx = findMaximum(body.wristHeightTorso[hittingArm], range).value * body.medianTorsoLength;
+  return heightPx / measureTorsoLength(body, peakIndex);
 }

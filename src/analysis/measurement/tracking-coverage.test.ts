@@ -5,12 +5,24 @@ const swing = createDetectedSwing();
 
 test('trackedFraction is the share of window frames that have every scoring joint', () => {
   // The window holds the 61 frames from 300 to 1500 ms, of which 10 follow 1300 ms.
-  const body = createFigureBody((timeMs) => (timeMs > 1300 ? { rightWrist: null } : {}));
+  const body = createFigureBody((timeMs) => (timeMs > 1300 ? { rightHip: null } : {}));
 
   expect(measureTrackingCoverage(swing, body)).toEqual({
     trackedFraction: 51 / 61,
-    bodyPartFractions: { shoulders: 1, hips: 1, hittingWrist: 51 / 61, legs: 1 },
+    bodyPartFractions: { shoulders: 1, hips: 51 / 61, hittingWrist: 1, legs: 1 },
   });
+});
+
+test('the hitting wrist may be missing in the backswing', () => {
+  const body = createFigureBody((timeMs) => (timeMs < 700 ? { rightWrist: null } : {}));
+
+  expect(measureTrackingCoverage(swing, body).trackedFraction).toBe(1);
+});
+
+test('a hitting wrist that is missing after the peak puts trackedFraction below 0.7', () => {
+  const body = createFigureBody((timeMs) => (timeMs > 1000 ? { rightWrist: null } : {}));
+
+  expect(measureTrackingCoverage(swing, body).trackedFraction).toBeLessThan(0.7);
 });
 
 test('the other wrist and one leg may be missing', () => {

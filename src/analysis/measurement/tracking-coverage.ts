@@ -2,12 +2,18 @@ import type { BodySeries } from '@/src/analysis/body/body-series';
 import type { DetectedSwing } from '@/src/analysis/detection/detect-swings';
 import type { JointName } from '@/src/analysis/joints';
 import { createRecord } from '@/src/analysis/records';
-import { findFrameRange, type Timeline } from '@/src/analysis/series/timeline';
+import { findFrameRange, type Timeline, type TimeWindow } from '@/src/analysis/series/timeline';
 import { SWING_WINDOW } from '@/src/analysis/swing-window';
 import { BODY_PARTS, type BodyPart } from '@/src/analysis/types';
 
+/**
+ * The wrist is a scoring joint only in this part of the swing, which holds its speed and reach. The body often
+ * hides it in the backswing and the finish. A wrist that is lost from the peak onward leaves a swing ungraded.
+ */
+const WRIST_WINDOW: TimeWindow = { startMs: -300, endMs: 400 };
+
 export interface TrackingCoverage {
-  /** The share of the swing's window in which every body part is present. */
+  /** The share of the swing's window in which no scoring joint is missing. */
   trackedFraction: number;
   /** The same share for each body part alone. */
   bodyPartFractions: Record<BodyPart, number>;
@@ -40,9 +46,12 @@ export function measureTrackingCoverage(
 ): TrackingCoverage {
   const { startIndex, endIndex } = findFrameRange(timeline, swing.peakIndex, SWING_WINDOW);
   const recordedFraction = computeRecordedFraction(timeline, swing.peakMs);
+  const wristRange = findFrameRange(timeline, swing.peakIndex, WRIST_WINDOW);
   const scoringJoints = getScoringJoints(swing);
 
-  function isBodyPartPresent(bodyPart: BodyPart, index: number): boolean {
+  function isBodyPartTracked(bodyPart: BodyPart, index: number): boolean {
+    if (bodyPart === 'hittingWrist' && (index < wristRange.startIndex || index >= wristRange.endIndex))
+      return true;
     return scoringJoints[bodyPart].some((names) =>
       names.every((name) => !Number.isNaN(joints[name].x[index])),
     );
@@ -51,7 +60,7 @@ export function measureTrackingCoverage(
   function computeTrackedFraction(bodyParts: readonly BodyPart[]): number {
     let trackedCount = 0;
     for (let index = startIndex; index < endIndex; index++) {
-      if (bodyParts.every((bodyPart) => isBodyPartPresent(bodyPart, index))) trackedCount++;
+      if (bodyParts.every((bodyPart) => isBodyPartTracked(bodyPart, index))) trackedCount++;
     }
     return (recordedFraction * trackedCount) / (endIndex - startIndex);
   }

@@ -1,14 +1,28 @@
 import type { BodySeries } from '@/src/analysis/body/body-series';
+import type { DetectedSwing } from '@/src/analysis/detection/detect-swings';
 import { findMaximum } from '@/src/analysis/series/series';
 import { findFrameRange, type TimeWindow } from '@/src/analysis/series/timeline';
+import type { SwingType } from '@/src/analysis/types';
+import { measureTorsoLength } from './torso-length';
 
-const FORWARD_SWING_WINDOW: TimeWindow = { startMs: -300, endMs: 100 };
-/** Converts the shoulder line's speed to the wrist speed that it causes. Calibrated on motion capture. */
-const TRUNK_SHARE_GAIN = 1.25;
+const FORWARD_SWING_WINDOW: TimeWindow = { startMs: -300, endMs: 200 };
+/**
+ * Converts the shoulder line's speed to the wrist speed that it causes. It is lower in a serve, where the wrist is
+ * nearer the trunk's axis. Calibrated on motion capture.
+ */
+const LEVER_RATIOS: Record<SwingType, number> = { groundstroke: 3, serve: 2 };
+/** The arm always adds speed: few motion-captured strokes exceed this share. */
+const MAX_TRUNK_SHARE = 0.6;
 
-/** Estimates the share of `peakSpeedTorsoPerSec` that comes from the rotation of the trunk, from 0 to 1. */
-export function measureTrunkShare(body: BodySeries, peakIndex: number, peakSpeedTorsoPerSec: number): number {
+/** Estimates the share of `peakSpeedTorsoPerSec` that comes from the rotation of the trunk. */
+export function measureTrunkShare(
+  { peakIndex, type }: DetectedSwing,
+  body: BodySeries,
+  peakSpeedTorsoPerSec: number,
+): number {
   const range = findFrameRange(body.timeline, peakIndex, FORWARD_SWING_WINDOW);
-  const shoulderSpeedTorsoPerSec = findMaximum(body.shoulderLineSpeed, range).value / body.medianTorsoLength;
-  return Math.min(1, (TRUNK_SHARE_GAIN * shoulderSpeedTorsoPerSec) / peakSpeedTorsoPerSec);
+  const shoulderSpeedTorsoPerSec =
+    findMaximum(body.shoulderLineSpeed, range).value / measureTorsoLength(body, peakIndex);
+  const unboundedShare = (LEVER_RATIOS[type] * shoulderSpeedTorsoPerSec) / peakSpeedTorsoPerSec;
+  return MAX_TRUNK_SHARE * Math.tanh(unboundedShare / MAX_TRUNK_SHARE);
 }

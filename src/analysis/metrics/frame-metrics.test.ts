@@ -16,11 +16,23 @@ test('a horizontal thigh over a vertical shin has a knee angle of 90 degrees', (
 });
 
 test('a knee that bends toward the camera is measured from foreshortening', () => {
-  // Each segment has an estimated length of 93 px and leans 30 degrees out of the image plane.
-  const projectedLength = 93 * Math.cos(Math.PI / 6);
+  // Each segment is 100 px long and leans 30 degrees out of the image plane.
+  const projectedLength = 100 * Math.cos(Math.PI / 6);
   const pose = { rightKnee: [520, 500 + projectedLength], rightAnkle: [520, 500 + 2 * projectedLength] };
 
   expect(measurePose('kneeR', pose)).toBeCloseTo(120, 1);
+});
+
+test('a leg that is straight in the image and 5% shorter has a knee angle of 180 degrees', () => {
+  expect(measurePose('kneeR', { rightKnee: [520, 595], rightAnkle: [520, 690] })).toBeCloseTo(180);
+});
+
+test('a leg that is bent in the image and 5% shorter includes its depth', () => {
+  // The knee is 20 px to the side of the hip-ankle line and 32 px in front of it.
+  const heightPx = Math.sqrt(100 ** 2 - 20 ** 2 - 32 ** 2);
+  const pose = { rightKnee: [540, 500 + heightPx], rightAnkle: [520, 500 + 2 * heightPx] };
+
+  expect(measurePose('kneeR', pose)).toBeCloseTo(135.7, 0);
 });
 
 test('a horizontal forearm under a vertical upper arm has an elbow angle of 90 degrees', () => {

@@ -4,7 +4,7 @@ import { createSeries, type Series } from '@/src/analysis/series/series';
 import { DEGREES_PER_RADIAN } from '@/src/analysis/series/vectors';
 
 /** Lower bounds of the true widths. They apply when a line never becomes parallel to the image plane. */
-export const MIN_SHOULDER_WIDTH_TORSO = 0.6;
+export const MIN_SHOULDER_WIDTH_TORSO = 0.55;
 const MIN_HIP_WIDTH_TORSO = 0.35;
 const WIDTH_RADIUS_MS = 700;
 

@@ -1,5 +1,5 @@
 import { createTimeline } from '@/test/fixtures/stick-figure';
-import { computeRunningMedian, computeRunningQuantile, interpolateGaps } from './filters';
+import { computeRunningMean, computeRunningMedian, computeRunningQuantile, interpolateGaps } from './filters';
 
 const TIMES_MS = [0, 100, 200, 300, 400];
 const timeline = createTimeline(TIMES_MS);
@@ -40,4 +40,14 @@ describe('interpolateGaps', () => {
   test('leaves a gap between two people', () => {
     expect(interpolateGaps(series, createTimeline(TIMES_MS, [0, 0, 0, 0, 1]), 300)[2]).toBeNaN();
   });
+});
+
+test('a running mean averages the present values within its radius, and keeps a missing value missing', () => {
+  const means = computeRunningMean(
+    Float32Array.of(1, 3, NaN, 7, 20),
+    createTimeline([0, 10, 20, 30, 100]),
+    20,
+  );
+
+  expect([...means]).toEqual([2, expect.closeTo(11 / 3), NaN, 5, 20]);
 });

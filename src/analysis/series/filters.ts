@@ -28,35 +28,56 @@ export function computeRunningQuantile(
   const sortedValues = new Float32Array(frameCount);
   let count = 0;
 
-  function insertValue(value: number): void {
-    if (Number.isNaN(value)) return;
-    const index = findInsertionIndex(sortedValues, count, value);
-    sortedValues.copyWithin(index + 1, index, count);
-    sortedValues[index] = value;
-    count++;
-  }
-
-  function removeValue(value: number): void {
-    if (Number.isNaN(value)) return;
-    const index = findInsertionIndex(sortedValues, count, value);
-    sortedValues.copyWithin(index, index + 1, count);
-    count--;
-  }
-
   const maxOffsetMs = radiusMs + TIMESTAMP_TOLERANCE_MS;
   let startIndex = 0;
   let endIndex = 0;
   return createSeries(frameCount, (index) => {
     const timeMs = timesMs[index];
-    while (endIndex < frameCount && timesMs[endIndex] <= timeMs + maxOffsetMs)
-      insertValue(series[endIndex++]);
-    while (timesMs[startIndex] < timeMs - maxOffsetMs) removeValue(series[startIndex++]);
+    while (endIndex < frameCount && timesMs[endIndex] <= timeMs + maxOffsetMs) {
+      const value = series[endIndex++];
+      if (Number.isNaN(value)) continue;
+      const insertionIndex = findInsertionIndex(sortedValues, count, value);
+      sortedValues.copyWithin(insertionIndex + 1, insertionIndex, count++);
+      sortedValues[insertionIndex] = value;
+    }
+    while (timesMs[startIndex] < timeMs - maxOffsetMs) {
+      const value = series[startIndex++];
+      if (Number.isNaN(value)) continue;
+      const removalIndex = sortedValues.indexOf(value);
+      sortedValues.copyWithin(removalIndex, removalIndex + 1, count--);
+    }
     return Number.isNaN(series[index]) ? NaN : readQuantile(sortedValues, count, fraction);
   });
 }
 
 export function computeRunningMedian(series: Series, timeline: Timeline, radiusMs: number): Series {
   return computeRunningQuantile(series, timeline, radiusMs, 0.5);
+}
+
+/** Returns the mean of the values within `radiusMs` of each frame. A missing value stays missing. */
+export function computeRunningMean(series: Series, { timesMs }: Timeline, radiusMs: number): Series {
+  const frameCount = series.length;
+  const maxOffsetMs = radiusMs + TIMESTAMP_TOLERANCE_MS;
+  let startIndex = 0;
+  let endIndex = 0;
+  let sum = 0;
+  let count = 0;
+  return createSeries(frameCount, (index) => {
+    const timeMs = timesMs[index];
+    while (endIndex < frameCount && timesMs[endIndex] <= timeMs + maxOffsetMs) {
+      const value = series[endIndex++];
+      if (Number.isNaN(value)) continue;
+      sum += value;
+      count++;
+    }
+    while (timesMs[startIndex] < timeMs - maxOffsetMs) {
+      const value = series[startIndex++];
+      if (Number.isNaN(value)) continue;
+      sum -= value;
+      count--;
+    }
+    return Number.isNaN(series[index]) ? NaN : sum / count;
+  });
 }
 
 /** Linearly interpolates between values of one person that are at most `maxGapMs` apart. Not for scoring. */

@@ -7,30 +7,6 @@ const SPEED_SMOOTHING_MS = (4 * 1000) / 30;
 /** A mean over a smaller share of the smoothing window is dominated by detector jitter. */
 const MIN_OBSERVED_FRACTION = 0.35;
 
-/** Samples the piecewise linear function `totals` at each frame's time plus `offsetMs`, clamped to the clip. */
-function shiftInTime(totals: Float64Array, timesMs: Series, offsetMs: number): Float64Array {
-  const lastIndex = totals.length - 1;
-  const shiftedTotals = new Float64Array(totals.length);
-  let sourceIndex = 0;
-  for (let index = 0; index <= lastIndex; index++) {
-    const timeMs = timesMs[index] + offsetMs;
-    while (sourceIndex < lastIndex && timesMs[sourceIndex + 1] <= timeMs) sourceIndex++;
-    shiftedTotals[index] = totals[sourceIndex];
-    if (sourceIndex < lastIndex && timeMs > timesMs[sourceIndex]) {
-      const fraction = (timeMs - timesMs[sourceIndex]) / (timesMs[sourceIndex + 1] - timesMs[sourceIndex]);
-      shiftedTotals[index] += fraction * (totals[sourceIndex + 1] - totals[sourceIndex]);
-    }
-  }
-  return shiftedTotals;
-}
-
-/** Returns how much the prefix sum `totals` grows in the `windowMs` centred on each frame. */
-function computeWindowSums(totals: Float64Array, timesMs: Series, windowMs: number): Series {
-  const startTotals = shiftInTime(totals, timesMs, -windowMs / 2);
-  const endTotals = shiftInTime(totals, timesMs, windowMs / 2);
-  return createSeries(totals.length, (index) => endTotals[index] - startTotals[index]);
-}
-
 /**
  * Returns the mean change per second over the `smoothingMs` centred on each frame. Only intervals between
  * consecutive present values of one person count, so neither a gap nor a change of person adds motion.
@@ -40,24 +16,39 @@ export function computeRates(
   { timesMs, trackIds }: Timeline,
   smoothingMs: number = SPEED_SMOOTHING_MS,
 ): Series {
-  const frameCount = series.length;
-  const totalChange = new Float64Array(frameCount);
-  const totalObservedMs = new Float64Array(frameCount);
-  for (let index = 1; index < frameCount; index++) {
-    const change = series[index] - series[index - 1];
-    const isObserved = !Number.isNaN(change) && trackIds[index] === trackIds[index - 1];
-    totalChange[index] = totalChange[index - 1] + (isObserved ? change : 0);
-    totalObservedMs[index] =
-      totalObservedMs[index - 1] + (isObserved ? timesMs[index] - timesMs[index - 1] : 0);
+  const lastIndex = series.length - 1;
+  // Prefix sums up to each frame, and their slopes in the interval that follows it.
+  const totalChange = new Float64Array(series.length);
+  const totalObservedMs = new Float64Array(series.length);
+  const changePerMs = new Float64Array(series.length);
+  const isObserved = new Uint8Array(series.length);
+  for (let index = 0; index < lastIndex; index++) {
+    const change = series[index + 1] - series[index];
+    const intervalMs = timesMs[index + 1] - timesMs[index];
+    if (!Number.isNaN(change) && intervalMs > 0 && trackIds[index] === trackIds[index + 1]) {
+      changePerMs[index] = change / intervalMs;
+      isObserved[index] = 1;
+    }
+    totalChange[index + 1] = totalChange[index] + changePerMs[index] * intervalMs;
+    totalObservedMs[index + 1] = totalObservedMs[index] + isObserved[index] * intervalMs;
   }
 
-  const changes = computeWindowSums(totalChange, timesMs, smoothingMs);
-  const observedMs = computeWindowSums(totalObservedMs, timesMs, smoothingMs);
-  return createSeries(frameCount, (index) =>
-    Number.isNaN(series[index]) || observedMs[index] < MIN_OBSERVED_FRACTION * smoothingMs
-      ? NaN
-      : (1000 * changes[index]) / observedMs[index],
-  );
+  let startIndex = 0;
+  let endIndex = 0;
+  return createSeries(series.length, (index) => {
+    if (Number.isNaN(series[index])) return NaN;
+    const startMs = Math.max(timesMs[0], timesMs[index] - smoothingMs / 2);
+    const endMs = timesMs[index] + smoothingMs / 2;
+    while (startIndex < lastIndex && timesMs[startIndex + 1] <= startMs) startIndex++;
+    while (endIndex < lastIndex && timesMs[endIndex + 1] <= endMs) endIndex++;
+    const startOffsetMs = isObserved[startIndex] * (startMs - timesMs[startIndex]);
+    const endOffsetMs = isObserved[endIndex] * (endMs - timesMs[endIndex]);
+    const observedMs = totalObservedMs[endIndex] + endOffsetMs - totalObservedMs[startIndex] - startOffsetMs;
+    if (observedMs < MIN_OBSERVED_FRACTION * smoothingMs) return NaN;
+    const startChange = totalChange[startIndex] + changePerMs[startIndex] * startOffsetMs;
+    const endChange = totalChange[endIndex] + changePerMs[endIndex] * endOffsetMs;
+    return (1000 * (endChange - startChange)) / observedMs;
+  });
 }
 
 /** Returns the length of the mean velocity, in which jitter cancels; a mean of speeds would accumulate it. */
