@@ -32,7 +32,13 @@ function createPlatformProject(platform) {
     testMatch: ['**/*.test.tsx', '<rootDir>/src/platform/**/*.test.ts'],
     testEnvironment: '<rootDir>/test/support/skia-environment.js',
     resolver: 'react-native-worklets/jest/resolver.js',
-    moduleNameMapper: { ...preset.moduleNameMapper, ...IMPORT_ALIAS },
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      ...IMPORT_ALIAS,
+      // The entry that Metro resolves. The worklets plugin does not recognise the gestures in the CommonJS build.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     setupFiles: [
       ...preset.setupFiles,
       'react-native-gesture-handler/jestSetup.js',

@@ -1,5 +1,6 @@
 import type { Services } from '@/src/services/services';
 import { createFakeOverlayRenderer } from '@/test/fakes/fake-overlay-renderer';
+import { createFakePhotoLibrary } from '@/test/fakes/fake-photo-library';
 
 import { systemDialogs } from './dialogs/system-dialogs';
 import { frameSource } from './media/frame-source';
@@ -16,6 +17,7 @@ export const devServices: Services = {
   frameSource,
   keyValueStorage,
   overlayRenderer: createFakeOverlayRenderer((uri, bytes) => registerBlob(new Blob([bytes.slice()]), uri)),
+  photoLibrary: createFakePhotoLibrary(),
   poseEstimator,
   shareSheet,
   systemDialogs,

@@ -6,6 +6,7 @@ jest.mock('@/modules/stroke-media', () => {
   const { FakeStrokeMedia } = jest.requireActual('@/test/fakes/native/stroke-media');
   return { StrokeMedia: new FakeStrokeMedia({ frames: [{ tMs: 0, people: [] }] }) };
 });
+jest.mock('expo-media-library', () => ({}));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

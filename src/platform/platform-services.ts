@@ -7,6 +7,7 @@ import { createFileStorage } from './file-storage';
 import { createFrameSource } from './frame-source';
 import { keyValueStorage } from './key-value-storage';
 import { createOverlayRenderer } from './overlay-renderer';
+import { photoLibrary } from './photo-library';
 import { createPoseEstimator } from './pose-estimator';
 import { shareSheet } from './share-sheet';
 import { systemDialogs } from './system-dialogs';
@@ -18,6 +19,7 @@ export const platformServices: Services = {
   frameSource: createFrameSource(StrokeMedia),
   keyValueStorage,
   overlayRenderer: createOverlayRenderer(StrokeMedia),
+  photoLibrary,
   poseEstimator: createPoseEstimator(StrokeMedia),
   shareSheet,
   systemDialogs,

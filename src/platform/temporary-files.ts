@@ -10,9 +10,6 @@ export const PICKER_DIRECTORY_NAME = 'ImagePicker';
 /** Omits expo-camera's `Camera` directory, which can hold the only copy of a recording. */
 const DISPOSABLE_DIRECTORY_NAMES = [TEMPORARY_DIRECTORY_NAME, PICKER_DIRECTORY_NAME, 'VideoThumbnails'];
 
-/** react-native-view-shot's files on Android. On iOS it uses a directory that React Native clears. */
-const VIEW_SHOT_FILE_PREFIX = 'ReactNative-snapshot-image';
-
 /** Creates the directory on every call, because the system can clear the cache while the app runs. */
 export function createTemporaryUri(fileName: string): string {
   const directory = new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME);
@@ -22,7 +19,6 @@ export function createTemporaryUri(fileName: string): string {
 
 export function deleteAllTemporaryFiles(): void {
   for (const entry of listEntries(Paths.cache)) {
-    const { name } = entry;
-    if (DISPOSABLE_DIRECTORY_NAMES.includes(name) || name.startsWith(VIEW_SHOT_FILE_PREFIX)) entry.delete();
+    if (DISPOSABLE_DIRECTORY_NAMES.includes(entry.name)) entry.delete();
   }
 }

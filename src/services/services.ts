@@ -2,6 +2,7 @@ import type { FileStorage } from './file-storage';
 import type { FrameSource } from './frame-source';
 import type { KeyValueStorage } from './key-value-storage';
 import type { OverlayRenderer } from './overlay-renderer';
+import type { PhotoLibrary } from './photo-library';
 import type { PoseEstimator } from './pose-estimator';
 import type { ShareSheet } from './share-sheet';
 import type { SystemDialogs } from './system-dialogs';
@@ -14,6 +15,7 @@ export interface Services {
   frameSource: FrameSource;
   keyValueStorage: KeyValueStorage;
   overlayRenderer: OverlayRenderer;
+  photoLibrary: PhotoLibrary;
   poseEstimator: PoseEstimator;
   shareSheet: ShareSheet;
   systemDialogs: SystemDialogs;

@@ -4,6 +4,7 @@ import { createFakeFileStorage } from './fake-file-storage';
 import { createFakeFrameSource } from './fake-frame-source';
 import { createFakeKeyValueStorage } from './fake-key-value-storage';
 import { createFakeOverlayRenderer } from './fake-overlay-renderer';
+import { createFakePhotoLibrary } from './fake-photo-library';
 import { createFakePoseEstimator } from './fake-pose-estimator';
 import { createFakeShareSheet } from './fake-share-sheet';
 import { createFakeSystemDialogs } from './fake-system-dialogs';
@@ -23,6 +24,7 @@ export function createFakeServices() {
     frameSource: createFakeFrameSource(videos.getTrack),
     keyValueStorage: createFakeKeyValueStorage(),
     overlayRenderer: createFakeOverlayRenderer((uri, bytes) => fileStorage.temporaryFiles.set(uri, bytes)),
+    photoLibrary: createFakePhotoLibrary(),
     poseEstimator: createFakePoseEstimator(videos.getTrack),
     shareSheet: createFakeShareSheet(),
     systemDialogs: createFakeSystemDialogs(),

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
+import { NO_GRADED_SWINGS_MESSAGE } from '@/src/analysis/coaching';
 import { ScoreRing } from '@/src/components/score/ScoreRing';
 import { formatGradedCount } from '@/src/format/swings';
 import { formatDate, formatDuration } from '@/src/format/time';
@@ -23,9 +24,7 @@ export function ScoreSummary({ session }: { session: Session }): ReactElement {
         </Text>
       </View>
       {session.gradedSwingCount === 0 && (
-        <Text style={[styles.message, styles.warning]}>
-          Not enough clear tracking. Film from the side with your whole body in frame.
-        </Text>
+        <Text style={[styles.message, styles.warning]}>{NO_GRADED_SWINGS_MESSAGE}</Text>
       )}
     </View>
   );
