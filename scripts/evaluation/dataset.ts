@@ -44,18 +44,18 @@ const mocapTruthSchema = z.object({
 });
 
 /** One video under one pose model. */
-export interface FootageClip extends z.infer<typeof footageLabelSchema> {
+export type FootageClip = z.infer<typeof footageLabelSchema> & {
   id: string;
   poseModel: (typeof POSE_MODELS)[number];
   track: PoseTrack;
-}
+};
 
 export type MocapSwing = z.infer<typeof mocapSwingSchema>;
 
 /** One motion-capture recording. `track` is its side-on projection at 30 fps, with simulated detector errors. */
-export interface MocapClip extends z.infer<typeof mocapTruthSchema> {
+export type MocapClip = z.infer<typeof mocapTruthSchema> & {
   track: PoseTrack;
-}
+};
 
 function readJsonFile<Value>(filePath: string, schema: z.ZodType<Value>): Value {
   return schema.parse(JSON.parse(readFileSync(filePath, 'utf8')));

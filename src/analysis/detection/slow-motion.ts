@@ -5,6 +5,7 @@ import type { Timeline } from '@/src/analysis/series/timeline';
 import { computeExtent, mapAxes, type VectorSeries } from '@/src/analysis/series/vectors';
 import { computeSpeeds } from '@/src/analysis/series/velocity';
 import { ARMS } from '@/src/analysis/types';
+import { MIN_SWING_SPEED_TORSO_PER_SEC } from './candidates';
 import type { WristMotion } from './wrist-motion';
 
 /** A detector error persists for more frames in slow motion, so this running median is longer than detection's. */
@@ -13,9 +14,7 @@ const OUTLIER_RADIUS_MS = 150;
 const MAX_SECTION_DURATION_MS = 20_000;
 const TOP_SPEED_QUANTILE = 0.99;
 /** In real time, a wrist at its top speed crosses its whole path at least this often. */
-const MIN_REAL_TIME_EXTENTS_PER_SEC = 1.45;
-/** A quarter of the fastest serves. A faster wrist is in real time, however long its path. */
-const MAX_SLOW_SPEED_TORSO_PER_SEC = 5;
+const MIN_REAL_TIME_EXTENTS_PER_SEC = 1.5;
 /** A whole swing spans more than this, and the hands of a waiting player span less. */
 const MIN_SWING_EXTENT_TORSO = 1.7;
 
@@ -53,7 +52,7 @@ function measureSection(paths: WristPath[], range: FrameRange): SectionMotion {
 
 function isSlowSection({ extentTorso, topSpeedTorsoPerSec }: SectionMotion): boolean {
   return (
-    topSpeedTorsoPerSec < MAX_SLOW_SPEED_TORSO_PER_SEC &&
+    topSpeedTorsoPerSec < MIN_SWING_SPEED_TORSO_PER_SEC &&
     topSpeedTorsoPerSec / extentTorso < MIN_REAL_TIME_EXTENTS_PER_SEC
   );
 }
