@@ -9,7 +9,6 @@ import {
   subtractVectors,
   type VectorSeries,
 } from '@/src/analysis/series/vectors';
-import { computeSpeeds } from '@/src/analysis/series/velocity';
 import type { Arm } from '@/src/analysis/types';
 import { computeTorsoVectors, type JointSeries } from './joint-series';
 import { computeWristHeights } from './wrist-height';
@@ -18,8 +17,6 @@ const LOCAL_TORSO_RADIUS_MS = 1000;
 /** A running median removes detector errors from the shoulder and hip lines, then a running mean removes jitter. */
 const LINE_OUTLIER_RADIUS_MS = 67;
 const LINE_SMOOTHING_RADIUS_MS = 45;
-/** Detectors stall and then jump while one shoulder hides the other, so a shorter mean measures the detector. */
-const SHOULDER_SPEED_SMOOTHING_MS = 300;
 
 /** The repaired joints, and the series that several stages derive from them. Lengths are in pixels. */
 export interface BodySeries {
@@ -34,8 +31,6 @@ export interface BodySeries {
   localTorsoLength: Series;
   /** Right shoulder minus left shoulder, smoothed. */
   shoulderVector: VectorSeries;
-  /** The length of the rate of change of `shoulderVector`, in pixels per second. */
-  shoulderLineSpeed: Series;
   /** Right hip minus left hip, smoothed. */
   hipVector: VectorSeries;
   /** Height of each wrist above the head, in torsos. */
@@ -54,7 +49,6 @@ export function buildBodySeries(joints: JointSeries, timeline: Timeline): BodySe
       timeline,
       LINE_SMOOTHING_RADIUS_MS,
     );
-  const shoulderVector = mapAxes(subtractVectors(joints.rightShoulder, joints.leftShoulder), smoothAxis);
   return {
     timeline,
     joints,
@@ -62,8 +56,7 @@ export function buildBodySeries(joints: JointSeries, timeline: Timeline): BodySe
     torsoLength,
     medianTorsoLength,
     localTorsoLength: computeRunningMedian(torsoLength, timeline, LOCAL_TORSO_RADIUS_MS),
-    shoulderVector,
-    shoulderLineSpeed: computeSpeeds(shoulderVector, timeline, SHOULDER_SPEED_SMOOTHING_MS),
+    shoulderVector: mapAxes(subtractVectors(joints.rightShoulder, joints.leftShoulder), smoothAxis),
     hipVector: mapAxes(subtractVectors(joints.rightHip, joints.leftHip), smoothAxis),
     wristHeightTorso: computeWristHeights(joints, medianTorsoLength),
   };

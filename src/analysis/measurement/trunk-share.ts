@@ -1,11 +1,12 @@
 import type { BodySeries } from '@/src/analysis/body/body-series';
 import type { DetectedSwing } from '@/src/analysis/detection/detect-swings';
-import { findMaximum } from '@/src/analysis/series/series';
-import { findFrameRange, type TimeWindow } from '@/src/analysis/series/timeline';
+import { computeMaximum } from '@/src/analysis/series/statistics';
 import type { SwingType } from '@/src/analysis/types';
+import { listIntervalSpeeds } from './interval-speeds';
 import { measureTorsoLength } from './torso-length';
 
-const FORWARD_SWING_WINDOW: TimeWindow = { startMs: -300, endMs: 200 };
+/** Detectors stall and then jump while one shoulder hides the other, so a shorter interval measures the detector. */
+const MIN_INTERVAL_MS = 290;
 /**
  * Converts the shoulder line's speed to the wrist speed that it causes. It is lower in a serve, where the wrist is
  * nearer the trunk's axis. Calibrated on motion capture.
@@ -20,9 +21,13 @@ export function measureTrunkShare(
   body: BodySeries,
   peakSpeedTorsoPerSec: number,
 ): number {
-  const range = findFrameRange(body.timeline, peakIndex, FORWARD_SWING_WINDOW);
-  const shoulderSpeedTorsoPerSec =
-    findMaximum(body.shoulderLineSpeed, range).value / measureTorsoLength(body, peakIndex);
+  const shoulderSpeeds = listIntervalSpeeds(
+    body.shoulderVector,
+    body.timeline,
+    peakIndex,
+    MIN_INTERVAL_MS,
+  ).map(({ meanSpeedPxPerSec }) => meanSpeedPxPerSec);
+  const shoulderSpeedTorsoPerSec = computeMaximum(shoulderSpeeds) / measureTorsoLength(body, peakIndex);
   const unboundedShare = (LEVER_RATIOS[type] * shoulderSpeedTorsoPerSec) / peakSpeedTorsoPerSec;
   return MAX_TRUNK_SHARE * Math.tanh(unboundedShare / MAX_TRUNK_SHARE);
 }

@@ -37,9 +37,12 @@ function measureOvershoot(body: BodySeries, peakIndex: number, shoulderWidth: nu
 
   let minWidthFraction = 1;
   for (let index = range.startIndex; index < range.endIndex; index++) {
+    const width = sign * x[index];
+    const hasNarrowerNeighbor = sign * x[index - 1] < width || sign * x[index + 1] < width;
+    if (Number.isNaN(width) || hasNarrowerNeighbor) continue;
     const passWidth = Math.min(findAdjacentMaximum(index, -1), findAdjacentMaximum(index, 1));
-    if (Number.isNaN(x[index]) || passWidth < MIN_PASS_WIDTH_FRACTION * shoulderWidth) continue;
-    minWidthFraction = Math.min(minWidthFraction, (sign * x[index]) / passWidth + JITTER_WIDTH_FRACTION);
+    if (passWidth < MIN_PASS_WIDTH_FRACTION * shoulderWidth) continue;
+    minWidthFraction = Math.min(minWidthFraction, width / passWidth + JITTER_WIDTH_FRACTION);
   }
   return Math.acos(minWidthFraction) * DEGREES_PER_RADIAN;
 }

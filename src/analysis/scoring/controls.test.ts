@@ -1,6 +1,6 @@
 import { analyzeTrack } from '@/src/analysis/analyze-track';
 import { generatePlayerTrack } from '@/test/fixtures/player-track';
-import { addNoise } from '@/test/fixtures/track-transforms';
+import { addNoise, removeJoints } from '@/test/fixtures/track-transforms';
 
 /** About 2.3% of the generated player's torso at the default camera distance. */
 const DETECTOR_JITTER_PX = 2;
@@ -67,6 +67,14 @@ describe.each([0, DETECTOR_JITTER_PX])('with %i px of noise', (noisePx) => {
 
 test.each(['away', 'sideways'])('straight legs that walk %s score under 25 for legDrive', (direction) => {
   expect(analyzeStroke({ minKneeDeg: 180 }, { walk: { direction } }).components.legDrive).toBeLessThan(25);
+});
+
+test('a shoulder that is missing for the fastest 200 ms changes bodyLed by under 5 points', () => {
+  const track = generatePlayerTrack({ strokes: [{ peakMs: 2000, turnDeg: 100 }] });
+  const occludedTrack = removeJoints(track, ['leftShoulder'], { startMs: 1900, endMs: 2100 });
+  const getBodyLed = (source) => analyzeTrack(source).swings[0].components.bodyLed;
+
+  expect(getBodyLed(occludedTrack)).toBeCloseTo(getBodyLed(track), -1);
 });
 
 describe('key numbers', () => {
