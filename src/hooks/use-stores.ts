@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import type { AnalysisState } from '@/src/stores/analysis-store';
 import type { AppStores } from '@/src/stores/app-stores';
+import type { ExportState } from '@/src/stores/export-store';
 import type { LibraryState } from '@/src/stores/library-store';
 import type { SettingsState } from '@/src/stores/settings-store';
 
@@ -16,6 +17,10 @@ export function useStores(): AppStores {
 
 export function useAnalysisStore<Selection>(selector: (state: AnalysisState) => Selection): Selection {
   return useStore(useStores().analysis, selector);
+}
+
+export function useExportStore<Selection>(selector: (state: ExportState) => Selection): Selection {
+  return useStore(useStores().videoExport, selector);
 }
 
 export function useLibraryStore<Selection>(selector: (state: LibraryState) => Selection): Selection {

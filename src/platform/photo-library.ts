@@ -1,8 +1,10 @@
+import { File, Paths } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { Platform } from 'react-native';
 
 import type { PhotoLibrary } from '@/src/services/photo-library';
 
+import { wrapError } from './native-errors';
 import { throwWriteError } from './storage-errors';
 
 /** From this Android API level, an app adds to the media store without a permission. */
@@ -17,6 +19,13 @@ export const photoLibrary: PhotoLibrary = {
   },
 
   async saveVideo(videoUri) {
-    await Asset.create(videoUri).catch(throwWriteError);
+    try {
+      // Passing an album, or calling a getter of the returned asset, would require read access.
+      await Asset.create(videoUri);
+    } catch (error) {
+      // The copy of a large video can fail while the disk is far from full.
+      if (Paths.availableDiskSpace < new File(videoUri).size) throw wrapError('storage-full', error);
+      throwWriteError(error);
+    }
   },
 };

@@ -5,6 +5,7 @@ import { createWorkflowContext } from '@/src/sessions/workflow-context';
 import { readSessionSamples } from '@/src/storage/sample-storage';
 
 import { createAnalysisStore, type AnalysisStore } from './analysis-store';
+import { createExportStore, type ExportStore } from './export-store';
 import { createLibraryStore, type LibraryStore } from './library-store';
 import { createOpenSessionStore, type OpenSessionStore } from './open-session-store';
 import { createSettingsStore, type SettingsStore } from './settings-store';
@@ -15,6 +16,7 @@ export interface AppStores {
   settings: SettingsStore;
   samples: OpenSessionStore<SessionSamples>;
   swings: OpenSessionStore<Swing[]>;
+  videoExport: ExportStore;
 }
 
 /** Creates all in-memory state of one launch. No store is a module singleton. */
@@ -28,5 +30,6 @@ export function createAppStores(services: Services): AppStores {
     settings,
     samples: createOpenSessionStore((session) => readSessionSamples(services.fileStorage, session)),
     swings: createOpenSessionStore((session) => context.repository.readSwings(session)),
+    videoExport: createExportStore(context, library),
   };
 }

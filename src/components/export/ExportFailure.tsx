@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import { ActionButton } from '@/src/components/ui/ActionButton';
+import { EmptyState } from '@/src/components/ui/EmptyState';
+import { navigateBack } from '@/src/components/ui/navigate-back';
+import { StackHeader } from '@/src/components/ui/StackHeader';
+import { useExportStore } from '@/src/hooks/use-stores';
+import { useServices } from '@/src/services/services-context';
+import type { ExportFailureCause } from '@/src/sessions/export-failure';
+import type { Session } from '@/src/storage/session-schema';
+
+import { describeExportFailure } from './failure-descriptions';
+
+interface ExportFailureProps {
+  session: Session;
+  cause: ExportFailureCause;
+}
+
+export function ExportFailure({ session, cause }: ExportFailureProps): ReactElement {
+  const { systemDialogs } = useServices();
+  const startExport = useExportStore((state) => state.startExport);
+  const { isRetryable, ...description } = describeExportFailure(cause, session);
+  const isDenied = cause === 'permission-denied';
+
+  return (
+    <>
+      <StackHeader title="Export video" />
+      <EmptyState {...description} testID="export-failed">
+        {isDenied && (
+          <ActionButton
+            label="Open Settings"
+            icon="settings"
+            onPress={() => systemDialogs.openAppSettings()}
+          />
+        )}
+        {isRetryable ? (
+          <ActionButton
+            label="Retry"
+            icon="refresh"
+            variant={isDenied ? 'neutral' : 'main'}
+            onPress={() => startExport(session.id)}
+          />
+        ) : (
+          <ActionButton label="Go back" onPress={navigateBack} />
+        )}
+      </EmptyState>
+    </>
+  );
+}

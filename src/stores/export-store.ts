@@ -1,0 +1,80 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { getExportFailureCause } from '@/src/sessions/export-failure';
+import { exportSession } from '@/src/sessions/export-session';
+import type { WorkflowContext } from '@/src/sessions/workflow-context';
+import type { Session } from '@/src/storage/session-schema';
+
+import { isExportActive, type ExportJob } from './export-job';
+import type { LibraryStore } from './library-store';
+import { throttleProgress } from './throttle-progress';
+
+export interface ExportState {
+  job: ExportJob;
+  /** Does nothing while another export is active, or when the library has no such session. */
+  startExport(sessionId: string): void;
+  /** Aborts an active export, and returns to idle from every status. */
+  cancelExport(): void;
+  /** Records that the app entered the background, so that a later failure is reported as an interruption. */
+  markBackgrounded(): void;
+}
+
+export type ExportStore = StoreApi<ExportState>;
+
+export function createExportStore(context: WorkflowContext, library: LibraryStore): ExportStore {
+  return createStore<ExportState>((set, get) => {
+    let controller: AbortController | null = null;
+    let wasBackgrounded = false;
+
+    function findSession(sessionId: string): Session | undefined {
+      return library.getState().sessions.find(({ id }) => id === sessionId);
+    }
+
+    async function runExport(session: Session, signal: AbortSignal): Promise<void> {
+      function setJob(job: ExportJob): void {
+        if (!signal.aborted) set({ job });
+      }
+
+      const unsubscribe = library.subscribe(() => {
+        if (!signal.aborted && !findSession(session.id)) get().cancelExport();
+      });
+      setJob({ status: 'rendering', fraction: 0 });
+      try {
+        await exportSession(context, session, {
+          signal,
+          onProgress: throttleProgress((fraction) => setJob({ status: 'rendering', fraction })),
+          onRenderEnd: () => setJob({ status: 'rendering', fraction: 1 }),
+          onSaveStart: () => setJob({ status: 'saving' }),
+        });
+        setJob({ status: 'completed' });
+      } catch (error) {
+        setJob({ status: 'failed', cause: getExportFailureCause(error, wasBackgrounded) });
+      } finally {
+        unsubscribe();
+      }
+    }
+
+    return {
+      job: { status: 'idle' },
+
+      startExport(sessionId) {
+        const session = findSession(sessionId);
+        if (!session || isExportActive(get().job)) return;
+        controller = new AbortController();
+        wasBackgrounded = false;
+        void runExport(session, controller.signal);
+      },
+
+      cancelExport() {
+        controller?.abort();
+        set({ job: { status: 'idle' } });
+      },
+
+      markBackgrounded() {
+        const { job } = get();
+        // Android's permission dialog, which opens at fraction 1, also puts the app in the background.
+        if (job.status === 'rendering' && job.fraction < 1) wasBackgrounded = true;
+      },
+    };
+  });
+}
