@@ -20,13 +20,17 @@ describe('excluded swings', () => {
     [2200, true],
     [2400, false],
   ])('an excluded time of %i ms sets excluded=%s on the swing at 2000 ms', (timeMs, excluded) => {
-    const { swings } = analyzeWithCorrections(track, { excludedPeakTimesMs: [timeMs] });
+    const { swings } = analyzeWithCorrections(track, {
+      exclusions: [{ peakMs: timeMs, slowMotionFactor: 1 }],
+    });
 
     expect(swings).toMatchObject([{ excluded }, { excluded: false }]);
   });
 
   test('the summary describes the remaining swings', () => {
-    const { swings, summary } = analyzeWithCorrections(track, { excludedPeakTimesMs: [2000] });
+    const { swings, summary } = analyzeWithCorrections(track, {
+      exclusions: [{ peakMs: 2000, slowMotionFactor: 1 }],
+    });
 
     expect(summary).toMatchObject({ swingCount: 1, medianScore: swings[1].score });
   });
@@ -62,7 +66,7 @@ describe('slow motion', () => {
   test('an excluded time is on the video timeline', () => {
     const { swings } = analyzeWithCorrections(slowMotionTrack, {
       slowMotionFactor: 4,
-      excludedPeakTimesMs: [8000],
+      exclusions: [{ peakMs: 8000, slowMotionFactor: 4 }],
     });
 
     expect(swings).toMatchObject([{ excluded: true }]);

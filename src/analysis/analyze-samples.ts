@@ -34,7 +34,8 @@ export function* analyzeSamplesInStages(
   samples: JointSamples,
   { sessionId, handedHint, corrections }: AnalysisOptions,
 ): Generator<void, AnalysisResult> {
-  const timeline = readTimeline(samples, corrections.slowMotionFactor ?? 1);
+  const slowMotionFactor = corrections.slowMotionFactor ?? 1;
+  const timeline = readTimeline(samples, slowMotionFactor);
   const joints = readJointSeries(samples);
   yield;
 
@@ -61,7 +62,7 @@ export function* analyzeSamplesInStages(
   });
   yield;
 
-  const summary = { ...summarizeSession(swings, metrics), slowMotionSuspected };
+  const summary = { ...summarizeSession(swings, metrics), slowMotionFactor, slowMotionSuspected };
   return { metrics: { ...metrics, swappedJointMask }, swings, summary };
 }
 

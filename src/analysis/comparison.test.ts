@@ -7,7 +7,12 @@ import { METRIC_NAMES } from './types';
 
 function createSummary({ medianScore = 70, frameMedian = 10 }) {
   const metrics = createRecord(METRIC_NAMES, () => Float32Array.of(frameMedian));
-  return { ...summarizeSession([createSwing()], metrics), medianScore, slowMotionSuspected: false };
+  return {
+    ...summarizeSession([createSwing()], metrics),
+    medianScore,
+    slowMotionFactor: 1,
+    slowMotionSuspected: false,
+  };
 }
 
 test('subtracts the before value from the after value', () => {

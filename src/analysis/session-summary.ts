@@ -9,7 +9,7 @@ import { COMPONENT_NAMES, METRIC_NAMES, type SessionSummary, type Swing } from '
 export function summarizeSession(
   swings: readonly Swing[],
   metrics: FrameMetrics,
-): Omit<SessionSummary, 'slowMotionSuspected'> {
+): Omit<SessionSummary, 'slowMotionFactor' | 'slowMotionSuspected'> {
   const includedSwings = swings.filter((swing) => !swing.excluded);
   const gradedSwings = includedSwings.filter((swing) => swing.graded);
   const computeSwingMedian = (getValue: (swing: Swing) => number | null | undefined): number | null =>

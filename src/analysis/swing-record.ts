@@ -1,12 +1,10 @@
+import { isPeakExcluded } from './corrections';
 import type { MeasuredSwing } from './measurement/measure-swing';
 import type { SwingGrade } from './scoring/grade-swing';
 import { clamp } from './series/statistics';
 import type { Timeline } from './series/timeline';
-import { MIN_SWING_INTERVAL_MS, SWING_WINDOW } from './swing-window';
+import { SWING_WINDOW } from './swing-window';
 import type { Corrections, Swing } from './types';
-
-/** A peak can move between scoring versions. An excluded time within this tolerance matches only one swing. */
-const EXCLUSION_TOLERANCE_MS = MIN_SWING_INTERVAL_MS / 2;
 
 interface SwingContext {
   sessionId: string;
@@ -36,8 +34,6 @@ export function createSwingRecord(
     ...grade,
     keyNumbers,
     measurements,
-    excluded: corrections.excludedPeakTimesMs.some(
-      (videoTimeMs) => Math.abs(videoTimeMs / slowMotionFactor - peakMs) < EXCLUSION_TOLERANCE_MS,
-    ),
+    excluded: isPeakExcluded(corrections, toVideoTimeMs(peakMs)),
   };
 }

@@ -90,15 +90,21 @@ export interface CoachingItem {
 export const SLOW_MOTION_FACTORS = [1, 2, 4, 8, 16] as const;
 export type SlowMotionFactor = (typeof SLOW_MOTION_FACTORS)[number];
 
+/** A detection that the player marked as "Not a swing". */
+export interface Exclusion {
+  peakMs: number;
+  /** The factor with which it was detected. */
+  slowMotionFactor: SlowMotionFactor;
+}
+
 /** What the player stated about a session. Stored apart from derived values, so it survives re-grading. */
 export interface Corrections {
   /** Video time divided by real time, or null until the player sets it. */
   slowMotionFactor: SlowMotionFactor | null;
-  /** `peakMs` of each detection that the player marked as "Not a swing". */
-  excludedPeakTimesMs: number[];
+  exclusions: Exclusion[];
 }
 
-export const NO_CORRECTIONS: Corrections = { slowMotionFactor: null, excludedPeakTimesMs: [] };
+export const NO_CORRECTIONS: Corrections = { slowMotionFactor: null, exclusions: [] };
 
 /** The derived values that lists, Overview and Compare show without reading swings or samples. */
 export interface SessionSummary {
@@ -110,6 +116,8 @@ export interface SessionSummary {
   swingCount: number;
   gradedSwingCount: number;
   coaching: CoachingItem[];
-  /** True when the motion is swing-sized but slow, and `slowMotionFactor` is null. */
+  /** The factor that grading used: 1 until the player sets one. */
+  slowMotionFactor: SlowMotionFactor;
+  /** True when the motion is swing-sized but slow, and the player has set no factor. Nothing is graded then. */
   slowMotionSuspected: boolean;
 }

@@ -81,7 +81,8 @@ export class SessionRepository {
         scoringVersion: SCORING_VERSION,
         revision,
       });
-      await this.deleteRevision(sessionId, previousSession.revision);
+      // The result is committed, so this failure must not reject. The next launch deletes an unused revision.
+      await this.deleteRevision(sessionId, previousSession.revision).catch(() => {});
       return session;
     });
   }

@@ -45,6 +45,8 @@ export interface Session extends SessionSummary {
   revision: number;
 }
 
+const slowMotionFactorSchema = z.literal(SLOW_MOTION_FACTORS);
+
 export const sessionSchema: z.ZodType<Session> = z.object({
   id: z.uuid(),
   name: z.string(),
@@ -70,10 +72,11 @@ export const sessionSchema: z.ZodType<Session> = z.object({
   coaching: z.array(
     z.object({ kind: z.enum(['strength', 'focus']), component: z.enum(COMPONENT_NAMES), text: z.string() }),
   ),
+  slowMotionFactor: slowMotionFactorSchema.default(1),
   slowMotionSuspected: z.boolean(),
 });
 
 export const correctionsSchema: z.ZodType<Corrections> = z.object({
-  slowMotionFactor: z.literal(SLOW_MOTION_FACTORS).nullable(),
-  excludedPeakTimesMs: z.array(z.int()),
+  slowMotionFactor: slowMotionFactorSchema.nullable(),
+  exclusions: z.array(z.object({ peakMs: z.int(), slowMotionFactor: slowMotionFactorSchema })),
 });

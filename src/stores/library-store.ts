@@ -1,7 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { setPeakExcluded } from '@/src/analysis/corrections';
+import type { SlowMotionFactor, Swing } from '@/src/analysis/types';
 import { loadLibrary, type UnreadableSession } from '@/src/sessions/load-library';
+import { regradeSession, type CorrectionsUpdate } from '@/src/sessions/regrade-session';
 import type { WorkflowContext } from '@/src/sessions/workflow-context';
+import { createSerialQueue } from '@/src/storage/serial-queue';
 import type { Session } from '@/src/storage/session-schema';
 
 export interface LibraryState {
@@ -14,6 +18,10 @@ export interface LibraryState {
   upsertSession(session: Session): void;
   /** Rejects when the write fails. */
   renameSession(sessionId: string, name: string): Promise<void>;
+  /** Marks `swing` as "Not a swing", or undoes that, and re-grades the session. Rejects on failure. */
+  setSwingExcluded(sessionId: string, swing: Swing, isExcluded: boolean): Promise<void>;
+  /** Stores the video's speed and re-grades the session. Rejects on failure. */
+  setSlowMotionFactor(sessionId: string, factor: SlowMotionFactor): Promise<void>;
   /** Removes the record, video, thumbnail and samples. Rejects when the write fails. */
   deleteSession(sessionId: string): Promise<void>;
 }
@@ -21,7 +29,17 @@ export interface LibraryState {
 export type LibraryStore = StoreApi<LibraryState>;
 
 export function createLibraryStore(context: WorkflowContext): LibraryStore {
-  return createStore<LibraryState>((set, get) => ({
+  const enqueueRegrade = createSerialQueue();
+
+  /** Each re-grade reads the corrections that the previous one stored. */
+  function applyCorrection(sessionId: string, updateCorrections: CorrectionsUpdate): Promise<void> {
+    return enqueueRegrade(async () => {
+      const session = await regradeSession(context, sessionId, updateCorrections);
+      store.getState().upsertSession(session);
+    });
+  }
+
+  const store = createStore<LibraryState>((set, get) => ({
     status: 'loading',
     sessions: [],
     unreadableSessions: [],
@@ -44,6 +62,14 @@ export function createLibraryStore(context: WorkflowContext): LibraryStore {
       get().upsertSession(await context.repository.updateSession(sessionId, { name }));
     },
 
+    setSwingExcluded(sessionId, { peakMs }, isExcluded) {
+      return applyCorrection(sessionId, (corrections) => setPeakExcluded(corrections, peakMs, isExcluded));
+    },
+
+    setSlowMotionFactor(sessionId, slowMotionFactor) {
+      return applyCorrection(sessionId, (corrections) => ({ ...corrections, slowMotionFactor }));
+    },
+
     async deleteSession(sessionId) {
       await context.repository.deleteSession(sessionId);
       const { sessions, unreadableSessions } = get();
@@ -53,6 +79,7 @@ export function createLibraryStore(context: WorkflowContext): LibraryStore {
       });
     },
   }));
+  return store;
 }
 
 /** ISO timestamps in UTC sort as plain strings. The id makes the order total. */

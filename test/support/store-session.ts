@@ -33,6 +33,7 @@ export async function storeSession(
     handedHint: 'auto',
     scoringVersion: SCORING_VERSION,
     revision: 1,
+    slowMotionFactor: 1,
     slowMotionSuspected: false,
     ...overrides,
   };
