@@ -33,6 +33,7 @@ export default function RootLayout(): ReactElement {
           {isReady && (
             <Stack screenOptions={{ headerShown: false }}>
               <Stack.Screen name="(tabs)" />
+              <Stack.Screen name="record" options={{ gestureEnabled: false }} />
               <Stack.Screen name="analysis" options={{ gestureEnabled: false }} />
             </Stack>
           )}

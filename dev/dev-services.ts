@@ -1,7 +1,9 @@
 import type { Services } from '@/src/services/services';
 import { createFakeOverlayRenderer } from '@/test/fakes/fake-overlay-renderer';
 import { createFakePhotoLibrary } from '@/test/fakes/fake-photo-library';
+import { createFakeScreenOrientation } from '@/test/fakes/fake-screen-orientation';
 
+import { camera } from './camera/camera';
 import { systemDialogs } from './dialogs/system-dialogs';
 import { frameSource } from './media/frame-source';
 import { poseEstimator } from './media/pose-estimator';
@@ -13,12 +15,14 @@ import { fileStorage } from './storage/file-storage';
 import { keyValueStorage } from './storage/key-value-storage';
 
 export const devServices: Services = {
+  camera,
   fileStorage,
   frameSource,
   keyValueStorage,
   overlayRenderer: createFakeOverlayRenderer((uri, bytes) => registerBlob(new Blob([bytes.slice()]), uri)),
   photoLibrary: createFakePhotoLibrary(),
   poseEstimator,
+  screenOrientation: createFakeScreenOrientation(),
   shareSheet,
   systemDialogs,
   thumbnailGenerator,

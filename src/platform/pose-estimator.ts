@@ -21,7 +21,7 @@ export function createPoseEstimator(strokeMedia: StrokeMediaModule): PoseEstimat
   };
 }
 
-function convertPoseResult({ width, height, poses }: PoseResult): Person[] {
+export function convertPoseResult({ width, height, poses }: PoseResult): Person[] {
   return poses
     .map((values) => convertLandmarks(values, { width, height }))
     .filter((person) => person !== null);

@@ -6,6 +6,7 @@ import { UNSCORED_VERSION, type Session, type SessionSource } from '@/src/storag
 import { getSessionDirectory, getThumbnailPath, getVideoPath } from '@/src/storage/storage-layout';
 
 import { assertClipDuration } from './clip-limits';
+import { ClipError } from './failure-cause';
 import type { WorkflowContext } from './workflow-context';
 
 const EMPTY_SUMMARY: SessionSummary = {
@@ -16,6 +17,7 @@ const EMPTY_SUMMARY: SessionSummary = {
   swingCount: 0,
   gradedSwingCount: 0,
   coaching: [],
+  slowMotionFactor: 1,
   slowMotionSuspected: false,
 };
 
@@ -25,7 +27,10 @@ export interface SessionDetails {
   handedHint: HandedHint;
 }
 
-/** Validates a temporary video, moves it into app storage and stores an "analyzing" session for it. */
+/**
+ * Moves a temporary video into app storage, validates it and stores an "analyzing" session for it. A failure
+ * deletes an import. A recording has no other copy, so it is deleted only when it is too short to analyse.
+ */
 export async function createSession(
   context: WorkflowContext,
   video: PickedVideo,
@@ -34,15 +39,18 @@ export async function createSession(
   const { fileStorage, frameSource, repository } = context;
   const id = context.generateUuid();
   try {
-    const videoInfo = await frameSource.getVideoInfo(video.uri);
+    const videoPath = getVideoPath(id, video.fileName);
+    await fileStorage.moveTemporaryFile(video.uri, videoPath);
+    const videoInfo = await frameSource.getVideoInfo(fileStorage.getUri(videoPath));
     assertClipDuration(videoInfo.durationMs, details.source);
-    const session = buildSession(id, getVideoPath(id, video.fileName), videoInfo, details);
-    await fileStorage.moveTemporaryFile(video.uri, session.videoPath);
+    const session = buildSession(id, videoPath, videoInfo, details);
     await saveThumbnail(context, session);
     return await repository.insertSession(session);
   } catch (error) {
-    await fileStorage.deleteTemporaryFile(video.uri);
-    await fileStorage.deletePath(getSessionDirectory(id));
+    if (details.source === 'imported' || error instanceof ClipError) {
+      await fileStorage.deleteTemporaryFile(video.uri);
+      await fileStorage.deletePath(getSessionDirectory(id));
+    }
     throw error;
   }
 }

@@ -1,15 +1,15 @@
 import type { AnalysisProgress } from '@/src/sessions/analysis-progress';
 import type { FailureCause } from '@/src/sessions/failure-cause';
-import type { Session } from '@/src/storage/session-schema';
+import type { Session, SessionSource } from '@/src/storage/session-schema';
 
 export type AnalysisJob =
   | { status: 'idle' }
   /** The system picker is open, or is still copying the chosen clip. */
   | { status: 'picking' }
   /** The clip is being validated and moved into app storage. */
-  | { status: 'preparing' }
+  | { status: 'preparing'; source: SessionSource }
   /** No session was created. */
-  | { status: 'rejected'; cause: FailureCause }
+  | { status: 'rejected'; source: SessionSource; cause: FailureCause }
   | { status: 'running'; session: Session; progress: AnalysisProgress }
   /** The session and its video are stored, and can be retried or discarded. */
   | { status: 'failed'; session: Session; cause: FailureCause }
@@ -17,4 +17,10 @@ export type AnalysisJob =
 
 export function isJobActive({ status }: AnalysisJob): boolean {
   return status === 'picking' || status === 'preparing' || status === 'running';
+}
+
+/** Returns null when `job` has no video. */
+export function getJobSource(job: AnalysisJob): SessionSource | null {
+  if ('session' in job) return job.session.source;
+  return 'source' in job ? job.source : null;
 }

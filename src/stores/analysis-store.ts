@@ -14,11 +14,16 @@ import type { LibraryStore } from './library-store';
 import type { SettingsStore } from './settings-store';
 import { throttleProgress } from './throttle-progress';
 
-/** One job runs at a time: an action that starts a job does nothing while another is active. */
+/** One job runs at a time: `importVideo` and `retryAnalysis` do nothing while another is active. */
 export interface AnalysisState {
   job: AnalysisJob;
   /** Opens the picker. Resolves to true as soon as there is a job to show, which continues in the background. */
   importVideo(): Promise<boolean>;
+  /**
+   * Stores a recording at once, and analyses it after `foreground` resolves, because iOS does not decode video in
+   * the background. It interrupts an active job, whose session stays resumable.
+   */
+  analyzeRecording(video: PickedVideo, foreground: Promise<void>): void;
   /** Continues a failed or interrupted session after its last saved frame. Returns whether a job started. */
   retryAnalysis(session: Session): boolean;
   /** Cancel and Discard: returns to idle at once, then deletes the job's session. */
@@ -56,17 +61,17 @@ export function createAnalysisStore(
       video: PickedVideo,
       source: SessionSource,
       signal: AbortSignal,
+      foreground?: Promise<void>,
     ): Promise<string | null> {
-      setJob({ status: 'preparing' }, signal);
+      setJob({ status: 'preparing', source }, signal);
       const name = createDefaultSessionName(library.getState().sessions.map((session) => session.name));
       const { handedHint } = settings.getState().settings;
       try {
-        return await analyzeStoredVideo(
-          await createSession(context, video, { name, source, handedHint }),
-          signal,
-        );
+        const session = await createSession(context, video, { name, source, handedHint });
+        await foreground;
+        return await analyzeStoredVideo(session, signal);
       } catch (error) {
-        setJob({ status: 'rejected', cause: getFailureCause(error) }, signal);
+        setJob({ status: 'rejected', source, cause: getFailureCause(error) }, signal);
         return null;
       }
     }
@@ -98,9 +103,14 @@ export function createAnalysisStore(
           if (video) startTask((signal) => analyzeNewVideo(video, 'imported', signal));
           else set({ job: { status: 'idle' } });
         } catch (error) {
-          set({ job: { status: 'rejected', cause: getFailureCause(error) } });
+          set({ job: { status: 'rejected', source: 'imported', cause: getFailureCause(error) } });
         }
         return get().job.status !== 'idle';
+      },
+
+      analyzeRecording(video, foreground) {
+        currentTask?.controller.abort();
+        startTask((signal) => analyzeNewVideo(video, 'recorded', signal, foreground));
       },
 
       retryAnalysis(session) {

@@ -1,11 +1,14 @@
 import type { Services } from '@/src/services/services';
+import { generateSampleTrack } from '@/test/fixtures/sample-track';
 
+import { createFakeCamera } from './fake-camera';
 import { createFakeFileStorage } from './fake-file-storage';
 import { createFakeFrameSource } from './fake-frame-source';
 import { createFakeKeyValueStorage } from './fake-key-value-storage';
 import { createFakeOverlayRenderer } from './fake-overlay-renderer';
 import { createFakePhotoLibrary } from './fake-photo-library';
 import { createFakePoseEstimator } from './fake-pose-estimator';
+import { createFakeScreenOrientation } from './fake-screen-orientation';
 import { createFakeShareSheet } from './fake-share-sheet';
 import { createFakeSystemDialogs } from './fake-system-dialogs';
 import { createFakeThumbnailGenerator } from './fake-thumbnail-generator';
@@ -20,12 +23,14 @@ export function createFakeServices() {
   const videos = createFakeVideos(fileStorage);
   let uuidCount = 0;
   return {
+    camera: createFakeCamera(async () => videos.createTemporaryVideo(generateSampleTrack())),
     fileStorage,
     frameSource: createFakeFrameSource(videos.getTrack),
     keyValueStorage: createFakeKeyValueStorage(),
     overlayRenderer: createFakeOverlayRenderer((uri, bytes) => fileStorage.temporaryFiles.set(uri, bytes)),
     photoLibrary: createFakePhotoLibrary(),
     poseEstimator: createFakePoseEstimator(videos.getTrack),
+    screenOrientation: createFakeScreenOrientation(),
     shareSheet: createFakeShareSheet(),
     systemDialogs: createFakeSystemDialogs(),
     thumbnailGenerator: createFakeThumbnailGenerator(fileStorage),

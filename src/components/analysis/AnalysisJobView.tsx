@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ActionButton } from '@/src/components/ui/ActionButton';
@@ -6,7 +7,7 @@ import { useAnalysisStore } from '@/src/hooks/use-stores';
 import type { AnalysisJob } from '@/src/stores/analysis-job';
 
 import { AnalysisProgressView } from './AnalysisProgressView';
-import { FAILURE_MESSAGES } from './failure-messages';
+import { FAILURE_MESSAGES, getRejectedRecordingMessage } from './failure-messages';
 
 interface AnalysisJobViewProps {
   job: AnalysisJob;
@@ -30,6 +31,14 @@ export function AnalysisJobView({ job, onDiscard }: AnalysisJobViewProps): React
         </EmptyState>
       );
     case 'rejected':
+      if (job.source === 'recorded') {
+        return (
+          <EmptyState {...getRejectedRecordingMessage(job.cause)} testID="recording-rejected">
+            <ActionButton label="Record again" icon="videocam" onPress={() => router.replace('/record')} />
+            <ActionButton label="Close" variant="neutral" onPress={dismissJob} />
+          </EmptyState>
+        );
+      }
       return (
         <EmptyState {...FAILURE_MESSAGES[job.cause]} testID="clip-rejected">
           <ActionButton label="Choose a video" icon="images" onPress={() => importVideo()} />

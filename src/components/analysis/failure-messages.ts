@@ -68,3 +68,18 @@ export const FAILURE_MESSAGES: Record<FailureCause, FailureMessage> = {
   cancelled: GENERIC_MESSAGE,
   unknown: GENERIC_MESSAGE,
 };
+
+/** Replaces the advice that applies only to a clip from the photo library. */
+export function getRejectedRecordingMessage(cause: FailureCause): FailureMessage {
+  switch (cause) {
+    case 'too-short':
+      return { ...FAILURE_MESSAGES[cause], message: 'Record at least one whole swing before you stop.' };
+    case 'storage-full':
+      return {
+        ...FAILURE_MESSAGES[cause],
+        message: "We've kept your recording. Free up some space, then restart CourtCoil.",
+      };
+    default:
+      return GENERIC_MESSAGE;
+  }
+}

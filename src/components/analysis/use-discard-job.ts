@@ -3,7 +3,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useStores } from '@/src/hooks/use-stores';
 import { useServices } from '@/src/services/services-context';
 import type { ConfirmationRequest } from '@/src/services/system-dialogs';
-import type { AnalysisJob } from '@/src/stores/analysis-job';
+import { getJobSource, type AnalysisJob } from '@/src/stores/analysis-job';
 
 const IMPORT_CONFIRMATION: ConfirmationRequest = {
   title: 'Discard this session?',
@@ -24,7 +24,7 @@ const RECORDING_CONFIRMATION: ConfirmationRequest = {
 export function useDiscardJob(job: AnalysisJob): () => Promise<void> {
   const { systemDialogs } = useServices();
   const { analysis } = useStores();
-  const isRecording = 'session' in job && job.session.source === 'recorded';
+  const isRecording = getJobSource(job) === 'recorded';
 
   async function discardJob(): Promise<void> {
     try {

@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
+
+import { navigateBack } from '@/src/components/ui/navigate-back';
+import { useAnalysisStore } from '@/src/hooks/use-stores';
+import { useServices } from '@/src/services/services-context';
+
+import { createRecorderStore, hasUnsavedRecording, type RecorderState } from './recorder-store';
+import { DISCARD_CONFIRMATION } from './recording-messages';
+
+/** Creates the screen's recorder, and connects it to navigation, the app state and the orientation lock. */
+export function useRecorder(): RecorderState {
+  const services = useServices();
+  const { screenOrientation, systemDialogs } = services;
+  const analyzeRecording = useAnalysisStore((state) => state.analyzeRecording);
+  const [store] = useState(() =>
+    createRecorderStore(services, (video) => analyzeRecording(video, waitForForeground())),
+  );
+  const recorder = useStore(store);
+  const { status, stopRecording, discardRecording } = recorder;
+
+  usePreventRemove(hasUnsavedRecording(status), async () => {
+    if (await systemDialogs.confirmDestructiveAction(DISCARD_CONFIRMATION)) discardRecording();
+  });
+
+  useEffect(() => {
+    if (status === 'finished') router.replace('/analysis');
+    if (status === 'discarded') navigateBack();
+  }, [status]);
+
+  useEffect(() => {
+    if (status === 'idle') void screenOrientation.allowRotation();
+  }, [screenOrientation, status]);
+  useEffect(() => () => void screenOrientation.lockPortrait(), [screenOrientation]);
+
+  // Stopping at `inactive` lets iOS finish the file before it suspends the app.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') stopRecording();
+    });
+    return () => {
+      subscription.remove();
+      stopRecording();
+    };
+  }, [stopRecording]);
+
+  return recorder;
+}
+
+async function waitForForeground(): Promise<void> {
+  if (AppState.currentState === 'active') return;
+  await new Promise<void>((resolve) => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') return;
+      subscription.remove();
+      resolve();
+    });
+  });
+}
