@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { SessionScreen } from '@/src/components/session/SessionScreen';
 import { SessionTabBar } from '@/src/components/session/SessionTabBar';
+import { VideoSpeedGuard } from '@/src/components/session/VideoSpeedGuard';
 import { colors } from '@/src/theme/colors';
 
 const SCREEN_OPTIONS: BottomTabNavigationOptions = {
@@ -22,6 +23,9 @@ export default function SessionLayout(): ReactElement {
       <Tabs
         backBehavior="none"
         screenOptions={SCREEN_OPTIONS}
+        screenLayout={({ route, children }) => (
+          <VideoSpeedGuard routeName={route.name}>{children}</VideoSpeedGuard>
+        )}
         tabBar={(props) => <SessionTabBar {...props} />}
       >
         <Tabs.Screen

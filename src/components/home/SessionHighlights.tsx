@@ -5,6 +5,7 @@ import { findLowestComponent } from '@/src/analysis/coaching';
 import type { ComponentName } from '@/src/analysis/types';
 import { describeScore, formatScore } from '@/src/format/numbers';
 import { COMPONENT_LABELS } from '@/src/format/swings';
+import { VIDEO_SPEED_NEEDED_LABEL } from '@/src/format/video-speed';
 import type { Session } from '@/src/storage/session-schema';
 import { spacing } from '@/src/theme/layout';
 import { componentColors } from '@/src/theme/score-colors';
@@ -18,12 +19,11 @@ export function SessionHighlights({ session }: { session: Session }): ReactEleme
   const flexBasis = MIN_WIDTH * useWindowDimensions().fontScale;
 
   if (session.gradedSwingCount === 0) {
+    const { title, advice } = explainMissingScore(session);
     return (
       <View style={[styles.explanation, { flexBasis }]}>
-        <Text style={textStyles.cardTitle}>
-          {session.swingCount === 0 ? 'No swings found' : 'Not enough clear tracking'}
-        </Text>
-        <Text style={textStyles.body}>Film from the side with your whole body in frame.</Text>
+        <Text style={textStyles.cardTitle}>{title}</Text>
+        <Text style={textStyles.body}>{advice}</Text>
       </View>
     );
   }
@@ -49,6 +49,22 @@ export function SessionHighlights({ session }: { session: Session }): ReactEleme
       })}
     </View>
   );
+}
+
+function explainMissingScore({ slowMotionSuspected, swingCount }: Session): {
+  title: string;
+  advice: string;
+} {
+  if (slowMotionSuspected) {
+    return {
+      title: VIDEO_SPEED_NEEDED_LABEL,
+      advice: 'This looks like slow motion. Tap to choose its speed.',
+    };
+  }
+  return {
+    title: swingCount === 0 ? 'No swings found' : 'Not enough clear tracking',
+    advice: 'Film from the side with your whole body in frame.',
+  };
 }
 
 interface Highlight {

@@ -4,8 +4,8 @@ import { StyleSheet, Text, View, type PressableProps } from 'react-native';
 import { ScoreRing } from '@/src/components/score/ScoreRing';
 import { Panel } from '@/src/components/ui/Panel';
 import { TouchTarget } from '@/src/components/ui/TouchTarget';
+import { formatSessionResult } from '@/src/format/session-result';
 import { formatDateAndTime } from '@/src/format/sessions';
-import { formatGradedCount } from '@/src/format/swings';
 import { formatDuration } from '@/src/format/time';
 import type { Session } from '@/src/storage/session-schema';
 import { colors } from '@/src/theme/colors';
@@ -25,6 +25,8 @@ interface SessionListItemProps extends SecondaryActionProps {
 }
 
 export function SessionListItem({ session, ...targetProps }: SessionListItemProps): ReactElement {
+  const isReady = session.status === 'ready';
+  const isUnfinished = !isReady || session.slowMotionSuspected;
   return (
     <TouchTarget {...targetProps} testID="session-list-item">
       <Panel variant="opaque" style={styles.panel}>
@@ -36,19 +38,14 @@ export function SessionListItem({ session, ...targetProps }: SessionListItemProp
           <Text style={textStyles.caption}>
             {formatDateAndTime(session.createdAt)} · {formatDuration(session.durationMs)} clip
           </Text>
-          <Text style={[textStyles.label, session.status !== 'ready' && styles.unfinishedResult]}>
-            {formatResult(session)}
+          <Text style={[textStyles.label, isUnfinished && styles.unfinishedResult]}>
+            {isReady ? formatSessionResult(session) : 'Tap to finish analysing'}
           </Text>
         </View>
         <ScoreRing score={session.medianScore} size="small" />
       </Panel>
     </TouchTarget>
   );
-}
-
-function formatResult(session: Session): string {
-  if (session.status !== 'ready') return 'Tap to finish analysing';
-  return session.swingCount === 0 ? 'No swings found' : formatGradedCount(session);
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,31 +11,45 @@ import type { Session } from '@/src/storage/session-schema';
 import { colors } from '@/src/theme/colors';
 import { spacing } from '@/src/theme/layout';
 
+import { useOpenVideoSpeedSheet } from './video-speed-context';
+import { VideoSpeedCard } from './VideoSpeedCard';
+
 interface SessionMenuProps {
   session: Session;
   onDelete: () => void;
 }
 
 /** The header's menu button and its sheet. */
-export function SessionMenu({ session: { id, name }, onDelete }: SessionMenuProps): ReactElement {
+export function SessionMenu({
+  session: { id, name, slowMotionSuspected },
+  onDelete,
+}: SessionMenuProps): ReactElement {
   const { sheetProps, openSheet, closeSheetThen } = useBottomSheet();
+  const openVideoSpeedSheet = useOpenVideoSpeedSheet();
+  const chooseVideoSpeed = (): void => closeSheetThen(openVideoSpeedSheet);
+
+  /** Returns the props of a tile whose route outputs scores, which do not exist until the speed is known. */
+  function getOutputTileProps(description: string, href: Href): { description: string; onPress: () => void } {
+    if (slowMotionSuspected) return { description: 'Needs the video speed first', onPress: chooseVideoSpeed };
+    return { description, onPress: () => closeSheetThen(() => router.push(href)) };
+  }
+
   return (
     <>
       <IconButton icon="ellipsis-horizontal" accessibilityLabel="Session menu" onPress={openSheet} />
       <BottomSheet {...sheetProps} title={name} testID="session-menu">
+        <VideoSpeedCard onPress={chooseVideoSpeed} />
         <View style={styles.row}>
           <ActionTile
             icon="download"
             color={colors.success}
             title="Export video"
-            description="Save it with the skeleton on top"
-            onPress={() => closeSheetThen(() => router.push(`/export/${id}`))}
+            {...getOutputTileProps('Save it with the skeleton on top', `/export/${id}`)}
           />
           <ActionTile
             icon="share-social"
             title="Share card"
-            description="Send your results as a picture"
-            onPress={() => closeSheetThen(() => router.push(`/share/${id}`))}
+            {...getOutputTileProps('Send your results as a picture', `/share/${id}`)}
           />
         </View>
         <View style={styles.row}>

@@ -10,6 +10,7 @@ import type { Session } from '@/src/storage/session-schema';
 import { SessionContext } from './session-context';
 import { SessionFallback } from './SessionFallback';
 import { SessionMenu } from './SessionMenu';
+import { VideoSpeedSheetProvider } from './VideoSpeedSheetProvider';
 
 interface SessionScreenProps {
   sessionId: string;
@@ -19,7 +20,6 @@ interface SessionScreenProps {
 
 export function SessionScreen({ sessionId, children }: SessionScreenProps): ReactElement {
   const session = useSession(sessionId);
-  const isReady = session?.status === 'ready';
   const deleteSession = useDeleteSession();
   // Suppresses the error state while the screen of a deleted session animates out.
   const [isDeleting, setIsDeleting] = useState(false);
@@ -32,14 +32,22 @@ export function SessionScreen({ sessionId, children }: SessionScreenProps): Reac
 
   return (
     <Screen edges={EDGES_WITHOUT_BOTTOM} testID="session-screen">
-      <StackHeader
-        title={session?.name ?? 'Session'}
-        rightControl={
-          isReady && <SessionMenu session={session} onDelete={() => deleteAndNavigateBack(session)} />
-        }
-      />
-      {isReady && <SessionContext value={session}>{children}</SessionContext>}
-      {!isReady && !isDeleting && <SessionFallback sessionId={sessionId} />}
+      {session?.status === 'ready' ? (
+        <SessionContext value={session}>
+          <VideoSpeedSheetProvider>
+            <StackHeader
+              title={session.name}
+              rightControl={<SessionMenu session={session} onDelete={() => deleteAndNavigateBack(session)} />}
+            />
+            {children}
+          </VideoSpeedSheetProvider>
+        </SessionContext>
+      ) : (
+        <>
+          <StackHeader title={session?.name ?? 'Session'} />
+          {!isDeleting && <SessionFallback sessionId={sessionId} />}
+        </>
+      )}
     </Screen>
   );
 }

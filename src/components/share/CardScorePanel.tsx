@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/src/components/ui/Icon';
 import { describeScore, formatScore } from '@/src/format/numbers';
-import { formatGradedCount } from '@/src/format/swings';
+import { formatSessionResult } from '@/src/format/session-result';
 import { formatDate } from '@/src/format/time';
 import type { Session } from '@/src/storage/session-schema';
 import { applyOpacity, colors, gradients } from '@/src/theme/colors';
@@ -48,9 +48,7 @@ export function CardScorePanel({ session }: { session: Session }): ReactElement 
             </View>
           )}
         </View>
-        <CardText style={textStyles.bodyStrong}>
-          {session.swingCount === 0 ? 'No swings found' : formatGradedCount(session)}
-        </CardText>
+        <CardText style={textStyles.bodyStrong}>{formatSessionResult(session)}</CardText>
       </View>
       <CardKeyNumbers keyNumbers={session.keyNumberMedians} />
     </LinearGradient>

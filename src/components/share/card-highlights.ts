@@ -26,8 +26,21 @@ const FILMING_HIGHLIGHT: CardHighlight = {
   color: colors.warning,
 };
 
+const VIDEO_SPEED_HIGHLIGHT: CardHighlight = {
+  label: 'Next step',
+  title: 'Set the video speed',
+  text: 'This clip looks like slow motion. Choose its speed in the session to get a score.',
+  icon: 'speedometer',
+  color: colors.warning,
+};
+
 /** Returns the top strength and the top focus. The highest or lowest component replaces an absent one. */
-export function buildCardHighlights({ coaching, componentMedians }: SessionSummary): CardHighlight[] {
+export function buildCardHighlights({
+  coaching,
+  componentMedians,
+  slowMotionSuspected,
+}: SessionSummary): CardHighlight[] {
+  if (slowMotionSuspected) return [VIDEO_SPEED_HIGHLIGHT];
   const lowestComponent = findLowestComponent(componentMedians);
   if (lowestComponent === null) return [FILMING_HIGHLIGHT];
 
