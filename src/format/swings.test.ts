@@ -1,3 +1,5 @@
+import { createUngradedSwing } from '@/test/fixtures/swings';
+
 import { formatGradedCount, formatSwingDetails, formatSwingTitle, formatUngradedReason } from './swings';
 
 test('formatSwingTitle numbers swings from 1', () => {
@@ -22,5 +24,7 @@ test.each([
   [['legs'], 'legs'],
   [['shoulders', 'hips', 'hittingWrist'], 'shoulders, hips and hitting hand'],
 ] as const)('formatUngradedReason lists %j as "%s"', (bodyParts, expected) => {
-  expect(formatUngradedReason(bodyParts)).toBe(`We couldn't see your ${expected} for enough of this swing.`);
+  const swing = createUngradedSwing({ untrackedBodyParts: [...bodyParts] });
+
+  expect(formatUngradedReason(swing, 1)).toBe(`We couldn't see your ${expected} for enough of this swing.`);
 });

@@ -83,7 +83,7 @@ describe('Strokes', () => {
     expect(screen.getByTestId('swing-card-1')).toHaveTextContent(/Groundstroke · 0:04\.2 · Left arm/);
   });
 
-  test('omits an excluded swing without renumbering the others', async () => {
+  test('does not renumber the swings after an excluded one', async () => {
     await openSession([createSwing({ index: 0, excluded: true }), createSwing({ index: 1, peakMs: 8000 })]);
 
     await selectTab('Strokes');

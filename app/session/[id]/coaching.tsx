@@ -5,5 +5,5 @@ import { useCurrentSession } from '@/src/components/session/session-context';
 
 export default function CoachingRoute(): ReactElement {
   const session = useCurrentSession();
-  return <SessionCoaching summary={session} />;
+  return <SessionCoaching session={session} />;
 }

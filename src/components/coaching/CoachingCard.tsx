@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import type { ComponentName } from '@/src/analysis/types';
@@ -17,9 +17,11 @@ interface CoachingCardProps {
   text: string;
   /** A `#RRGGBB` colour that tints the card. */
   color: string;
+  /** Displayed below `text`. */
+  children: ReactNode;
 }
 
-export function CoachingCard({ component, median, text, color }: CoachingCardProps): ReactElement {
+export function CoachingCard({ component, median, text, color, children }: CoachingCardProps): ReactElement {
   const label = COMPONENT_LABELS[component];
   return (
     <Panel color={color} style={styles.panel} testID="coaching-card">
@@ -37,6 +39,7 @@ export function CoachingCard({ component, median, text, color }: CoachingCardPro
         </View>
       </View>
       <Text style={textStyles.body}>{text}</Text>
+      {children}
     </Panel>
   );
 }

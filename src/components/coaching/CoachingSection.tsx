@@ -2,13 +2,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { FOCUS_THRESHOLD, STRENGTH_THRESHOLD, type Advice } from '@/src/analysis/coaching';
-import type { ComponentMedians } from '@/src/analysis/types';
+import { selectDrill } from '@/src/analysis/coaching-drills';
+import type { Swing } from '@/src/analysis/types';
 import { Icon } from '@/src/components/ui/Icon';
+import type { Session } from '@/src/storage/session-schema';
 import { colors } from '@/src/theme/colors';
 import { spacing } from '@/src/theme/layout';
 import { textStyles } from '@/src/theme/typography';
 
 import { CoachingCard } from './CoachingCard';
+import { DrillPanel } from './DrillPanel';
+import { ExampleSwingLink } from './ExampleSwingLink';
 
 const SECTIONS = {
   strength: {
@@ -34,11 +38,14 @@ const SECTIONS = {
 interface CoachingSectionProps {
   kind: keyof typeof SECTIONS;
   items: readonly Advice[];
-  medians: ComponentMedians;
+  session: Session;
+  swings: readonly Swing[];
 }
 
-export function CoachingSection({ kind, items, medians }: CoachingSectionProps): ReactElement {
+export function CoachingSection({ kind, items, session, swings }: CoachingSectionProps): ReactElement {
   const { title, caption, icon, color } = SECTIONS[kind];
+  const medians = session.componentMedians;
+  const isStrength = kind === 'strength';
   return (
     <View style={styles.section} testID={`coaching-${kind}`}>
       <View style={styles.header}>
@@ -57,7 +64,16 @@ export function CoachingSection({ kind, items, medians }: CoachingSectionProps):
           median={medians[component]}
           text={text}
           color={color}
-        />
+        >
+          {!isStrength && <DrillPanel drill={selectDrill(component, medians)} color={color} />}
+          <ExampleSwingLink
+            sessionId={session.id}
+            swings={swings}
+            component={component}
+            extreme={isStrength ? 'highest' : 'lowest'}
+            color={color}
+          />
+        </CoachingCard>
       ))}
     </View>
   );

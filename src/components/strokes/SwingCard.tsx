@@ -1,70 +1,84 @@
+import * as Haptics from 'expo-haptics';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { COMPONENT_WEIGHTS } from '@/src/analysis/scoring/curves';
-import { COMPONENT_NAMES, type Swing } from '@/src/analysis/types';
-import { ComponentScoreBar } from '@/src/components/score/ComponentScoreBar';
-import { ScoreRing } from '@/src/components/score/ScoreRing';
-import { Icon } from '@/src/components/ui/Icon';
-import { IconBadge } from '@/src/components/ui/IconBadge';
+import type { Swing } from '@/src/analysis/types';
 import { Panel } from '@/src/components/ui/Panel';
 import { TouchTarget } from '@/src/components/ui/TouchTarget';
-import {
-  formatSwingDetails,
-  formatSwingTitle,
-  formatUngradedReason,
-  getSwingNumber,
-} from '@/src/format/swings';
+import { openVideoAt } from '@/src/components/video/seek-request';
+import { getSwingNumber } from '@/src/format/swings';
+import type { Session } from '@/src/storage/session-schema';
 import { colors } from '@/src/theme/colors';
 import { spacing } from '@/src/theme/layout';
-import { textStyles } from '@/src/theme/typography';
+import { durationsMs } from '@/src/theme/motion';
+
+import { ExclusionButton } from './ExclusionButton';
+import { MeasurementList } from './MeasurementList';
+import { PhaseStrip } from './PhaseStrip';
+import { SwingAction } from './SwingAction';
+import { SwingSummary } from './SwingSummary';
 
 interface SwingCardProps {
+  session: Session;
   swing: Swing;
-  onPress: () => void;
+  isExpanded: boolean;
+  onExpandedChange: (isExpanded: boolean) => void;
 }
 
-export function SwingCard({ swing, onPress }: SwingCardProps): ReactElement {
-  const scoredComponents = COMPONENT_NAMES.filter((name) => name in COMPONENT_WEIGHTS[swing.type]);
+/** The controls are siblings, because a screen reader cannot reach a control inside another. */
+export function SwingCard({ session, swing, isExpanded, onExpandedChange }: SwingCardProps): ReactElement {
+  function toggleExpanded(): void {
+    void Haptics.selectionAsync();
+    onExpandedChange(!isExpanded);
+  }
 
   return (
-    <TouchTarget accessibilityHint="Shows this swing in the video" onPress={onPress}>
-      <Panel
-        style={[styles.card, !swing.graded && styles.ungradedCard]}
-        testID={`swing-card-${getSwingNumber(swing)}`}
+    <Panel
+      style={[styles.card, !swing.graded && styles.ungradedCard]}
+      testID={`swing-card-${getSwingNumber(swing)}`}
+    >
+      <TouchTarget
+        accessibilityHint="Shows this swing in the video"
+        onPress={() => openVideoAt(session.id, swing.peakMs)}
+        style={styles.summary}
       >
-        <View style={styles.row}>
-          <View style={styles.labels}>
-            <View style={styles.title}>
-              <Text style={textStyles.cardTitle}>{formatSwingTitle(swing)}</Text>
-              <Icon name="play-circle" size={18} color={colors.primaryLight} />
-            </View>
-            <Text style={textStyles.body}>{formatSwingDetails(swing)}</Text>
-          </View>
-          <ScoreRing score={swing.score} size="small" />
-        </View>
-        {swing.graded ? (
-          scoredComponents.map((name) => (
-            <ComponentScoreBar key={name} component={name} score={swing.components[name] ?? null} />
-          ))
-        ) : (
-          <View accessible style={styles.row}>
-            <IconBadge icon="eye-off" color={colors.neutral} size={32} />
-            <View style={styles.labels}>
-              <Text style={textStyles.bodyStrong}>Ungraded: tracking too weak</Text>
-              <Text style={textStyles.body}>{formatUngradedReason(swing.untrackedBodyParts)}</Text>
-            </View>
-          </View>
-        )}
-      </Panel>
-    </TouchTarget>
+        <SwingSummary swing={swing} slowMotionFactor={session.slowMotionFactor} />
+      </TouchTarget>
+      <View style={styles.actions}>
+        <SwingAction
+          swing={swing}
+          label={swing.graded ? 'Why this score' : 'What we saw'}
+          icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+          color={colors.primaryLight}
+          aria-expanded={isExpanded}
+          onPress={toggleExpanded}
+        />
+        <ExclusionButton sessionId={session.id} swing={swing} />
+      </View>
+      {isExpanded && (
+        <Animated.View entering={FadeIn.duration(durationsMs.medium)} style={styles.details}>
+          <PhaseStrip session={session} swing={swing} />
+          {swing.graded && <MeasurementList swing={swing} />}
+        </Animated.View>
+      )}
+    </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
+  card: { padding: 0 },
   ungradedCard: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.neutral },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  labels: { flex: 1, gap: 2 },
+  summary: { padding: spacing.lg },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.lg,
+    marginHorizontal: spacing.lg,
+    paddingVertical: 2,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.separator,
+  },
+  details: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

@@ -2,7 +2,7 @@ import { renderAsync, screen } from '@testing-library/react-native';
 
 import { createSwing, createUngradedSwing } from '@/test/fixtures/swings';
 
-import { SwingCard } from './SwingCard';
+import { SwingSummary } from './SwingSummary';
 
 function getScoreLabels() {
   return screen.queryAllByLabelText(/out of 100/).map(({ props }) => props.accessibilityLabel);
@@ -13,7 +13,7 @@ beforeEach(() => jest.useFakeTimers());
 test('renders the score and the four components of a groundstroke', async () => {
   const components = { turn: 80, legDrive: 60, bodyLed: 92, handSpeed: 50 };
 
-  await renderAsync(<SwingCard swing={createSwing({ score: 72, components })} onPress={jest.fn()} />);
+  await renderAsync(<SwingSummary swing={createSwing({ score: 72, components })} slowMotionFactor={1} />);
 
   expect(getScoreLabels()).toEqual([
     'Form score: 72 out of 100',
@@ -28,7 +28,7 @@ test('renders only the five components that contribute to the score of a serve',
   const components = { turn: 10, legDrive: 60, bodyLed: 40, handSpeed: 60, trophyTilt: 80, reach: 90 };
 
   await renderAsync(
-    <SwingCard swing={createSwing({ type: 'serve', score: 68, components })} onPress={jest.fn()} />,
+    <SwingSummary swing={createSwing({ type: 'serve', score: 68, components })} slowMotionFactor={1} />,
   );
 
   expect(getScoreLabels()).toEqual([
@@ -43,7 +43,10 @@ test('renders only the five components that contribute to the score of a serve',
 
 test('names the untracked body parts of an ungraded swing', async () => {
   await renderAsync(
-    <SwingCard swing={createUngradedSwing({ untrackedBodyParts: ['hips', 'legs'] })} onPress={jest.fn()} />,
+    <SwingSummary
+      swing={createUngradedSwing({ untrackedBodyParts: ['hips', 'legs'] })}
+      slowMotionFactor={1}
+    />,
   );
 
   expect(screen.getByText('Ungraded: tracking too weak')).toBeOnTheScreen();
@@ -53,7 +56,7 @@ test('names the untracked body parts of an ungraded swing', async () => {
 test('renders no component score for an ungraded swing that has some', async () => {
   const components = { turn: 80, legDrive: null, bodyLed: 92, handSpeed: 50 };
 
-  await renderAsync(<SwingCard swing={createUngradedSwing({ components })} onPress={jest.fn()} />);
+  await renderAsync(<SwingSummary swing={createUngradedSwing({ components })} slowMotionFactor={1} />);
 
   expect(getScoreLabels()).toEqual([]);
 });
