@@ -6,9 +6,9 @@ import { ServiceError } from '@/src/services/service-error';
 import { createFakeServices, type FakeServices } from '@/test/fakes/fake-services';
 import { generatePlayerTrack } from '@/test/fixtures/player-track';
 import { slowTrack } from '@/test/fixtures/track-timing';
-import { importClip, pressButton, relaunchApp, renderApp } from '@/test/support/render-app';
+import { advanceTime, importClip, pressButton, relaunchApp, renderApp } from '@/test/support/render-app';
 import { selectTab } from '@/test/support/select-tab';
-import { selectVideoSpeedFromMenu } from '@/test/support/video-speed-actions';
+import { REGRADE_DURATION_MS, selectVideoSpeedFromMenu } from '@/test/support/video-speed-actions';
 
 let services: FakeServices;
 
@@ -16,6 +16,11 @@ beforeEach(async () => {
   services = createFakeServices();
   await renderApp(services);
 });
+
+async function relaunchAndOpenSession() {
+  await relaunchApp(services);
+  await pressButton('Open latest session');
+}
 
 describe('2× slow motion that analysis does not suspect', () => {
   const realTimeTrack = generatePlayerTrack({ fps: 60 });
@@ -60,8 +65,7 @@ describe('2× slow motion that analysis does not suspect', () => {
   test('the speed and its score survive a relaunch', async () => {
     await selectVideoSpeedFromMenu('2× slow motion');
 
-    await relaunchApp(services);
-    await pressButton('Open latest session');
+    await relaunchAndOpenSession();
 
     expect(screen.getByText('2× slow motion')).toBeOnTheScreen();
     expect(screen.getByLabelText(expectedScoreLabel)).toBeOnTheScreen();
@@ -78,6 +82,40 @@ describe('2× slow motion that analysis does not suspect', () => {
       { message: expect.stringContaining('out of storage') },
     ]);
     expect(screen.getByRole('radio', { name: 'Normal' })).toBeChecked();
+  });
+});
+
+describe('an excluded swing and a video speed together', () => {
+  const realTimeTrack = generatePlayerTrack({
+    strokes: [{ peakMs: 2000, minKneeDeg: 160 }, { peakMs: 6000 }],
+  });
+  const expectedScoreLabel = describeScore('Form score', analyzeTrack(realTimeTrack).swings[1].score);
+
+  async function excludeFirstSwing() {
+    await selectTab('Strokes');
+    await pressButton('Not a swing, swing 1');
+    await advanceTime(REGRADE_DURATION_MS);
+    await selectTab('Overview');
+  }
+
+  beforeEach(() => importClip(services, slowTrack(realTimeTrack, 2)));
+
+  test('the exclusion survives a relaunch and the re-grade for the speed', async () => {
+    await excludeFirstSwing();
+    await relaunchAndOpenSession();
+
+    await selectVideoSpeedFromMenu('2× slow motion');
+
+    expect(screen.getByLabelText(expectedScoreLabel)).toBeOnTheScreen();
+  });
+
+  test('the speed survives a relaunch and the re-grade for the exclusion', async () => {
+    await selectVideoSpeedFromMenu('2× slow motion');
+    await relaunchAndOpenSession();
+
+    await excludeFirstSwing();
+
+    expect(screen.getByLabelText(expectedScoreLabel)).toBeOnTheScreen();
   });
 });
 

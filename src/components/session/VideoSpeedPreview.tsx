@@ -3,10 +3,12 @@ import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { SectionLabel } from '@/src/components/ui/SectionLabel';
+import type { PlaybackStore } from '@/src/components/video/playback-store';
 import { PlayButton } from '@/src/components/video/PlayButton';
 import { Scrubber } from '@/src/components/video/Scrubber';
 import { SkeletonVideo } from '@/src/components/video/SkeletonVideo';
 import { usePlayback } from '@/src/components/video/use-playback';
+import { formatTimestamp } from '@/src/format/time';
 import { useServices } from '@/src/services/services-context';
 import { colors } from '@/src/theme/colors';
 import { spacing } from '@/src/theme/layout';
@@ -40,6 +42,7 @@ export function VideoSpeedPreview(): ReactElement {
             <View style={styles.scrubber}>
               <Scrubber playback={playback} range={{ startMs: 0, endMs: durationMs }} markers={[]} />
             </View>
+            <CurrentTime playback={playback} />
           </View>
         )}
         <SectionLabel>How fast does this clip play?</SectionLabel>
@@ -49,10 +52,16 @@ export function VideoSpeedPreview(): ReactElement {
   );
 }
 
+function CurrentTime({ playback }: { playback: PlaybackStore }): ReactElement {
+  const timestamp = useStore(playback, ({ timeMs }) => formatTimestamp(timeMs));
+  return <Text style={textStyles.numberSmall}>{timestamp}</Text>;
+}
+
 const styles = StyleSheet.create({
   video: { height: '36%', marginTop: spacing.lg, marginHorizontal: spacing.lg, marginBottom: spacing.xs },
   content: { paddingTop: spacing.sm },
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  scrubber: { flex: 1 },
+  // The margin offsets the empty marker row, which centres the track.
+  scrubber: { flex: 1, marginBottom: spacing.md },
   error: { ...textStyles.body, color: colors.warning },
 });

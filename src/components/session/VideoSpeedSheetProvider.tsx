@@ -16,7 +16,9 @@ export function VideoSpeedSheetProvider({ children }: { children: ReactNode }): 
     <OpenVideoSpeedSheetContext value={openSheet}>
       {children}
       <BottomSheet {...sheetProps} title="Video speed" testID="video-speed-sheet">
-        <Text style={styles.message}>How fast does this clip play? We grade your swings again to match.</Text>
+        <Text style={styles.message}>
+          How fast does this clip play? Choose a speed and we will grade your swings again to match.
+        </Text>
         <VideoSpeedOptions onSave={sheetProps.onClose} />
       </BottomSheet>
     </OpenVideoSpeedSheetContext>
