@@ -29,9 +29,14 @@ export function getSwingCards(page: Page): Locator {
   return page.getByTestId(/^swing-card-\d+$/);
 }
 
-/** Waits for the running analysis to open its session, then selects the Strokes tab. */
+/** Waits for the running analysis to open its session. */
+export async function waitForSession(page: Page): Promise<void> {
+  await expect(page.getByTestId('session-screen')).toBeVisible({ timeout: ANALYSIS_TIMEOUT_MS });
+}
+
 export async function openStrokesTab(page: Page): Promise<void> {
-  await page.getByTestId('session-tab-strokes').click({ timeout: ANALYSIS_TIMEOUT_MS });
+  await waitForSession(page);
+  await page.getByTestId('session-tab-strokes').click();
   await expect(getSwingCards(page).first()).toBeVisible();
 }
 

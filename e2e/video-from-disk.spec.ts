@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { expect, test } from '@playwright/test';
 
-import { getSwingCards, importFile, launchApp, openStrokesTab } from './app-actions';
+import { getSwingCards, importFile, launchApp, openStrokesTab, waitForSession } from './app-actions';
 
 const EVALUATION_DIRECTORY = process.env.EVALUATION_DIRECTORY ?? '';
 
@@ -21,7 +21,7 @@ test('names the cause when the file is not a video', async ({ page }) => {
   await expect(page.getByText("Couldn't read this video")).toBeVisible();
 });
 
-test('finds the forehand in a phone clip with rotation metadata', async ({ page }) => {
+test('finds only the forehand in a phone clip with rotation metadata', async ({ page }) => {
   test.skip(!EVALUATION_DIRECTORY, 'EVALUATION_DIRECTORY is not set');
   const expectedTimeMs = 1740;
   await launchApp(page);
@@ -29,9 +29,25 @@ test('finds the forehand in a phone clip with rotation metadata', async ({ page 
   await importFile(page, path.join(EVALUATION_DIRECTORY, 'clips/forehand-side-amateur.mp4'));
   await openStrokesTab(page);
 
-  const cardTexts = await getSwingCards(page)
+  await expect(getSwingCards(page)).toHaveCount(1);
+  const cardText = await getSwingCards(page)
     .getByText(/^Groundstroke · .+ · Right arm$/)
-    .allTextContents();
-  const timeErrorsMs = cardTexts.map((cardText) => Math.abs(parseSwingTimeMs(cardText) - expectedTimeMs));
-  expect(Math.min(...timeErrorsMs), `Right-arm groundstrokes: [${cardTexts}]`).toBeLessThanOrEqual(350);
+    .innerText();
+  expect(Math.abs(parseSwingTimeMs(cardText) - expectedTimeMs)).toBeLessThanOrEqual(350);
+});
+
+test('asks for the speed of a slow-motion clip, then shows one groundstroke at 8×', async ({ page }) => {
+  test.skip(!EVALUATION_DIRECTORY, 'EVALUATION_DIRECTORY is not set');
+  await launchApp(page);
+
+  await importFile(page, path.join(EVALUATION_DIRECTORY, 'clips/forehand-side-portrait-slow-motion.mp4'));
+  await waitForSession(page);
+  await expect(page.getByRole('heading', { name: 'This looks like slow motion' })).toBeVisible();
+  await expect(page.getByTestId('session-score')).toHaveCount(0);
+
+  await page.getByRole('radio', { name: '8× slow motion' }).click();
+  await expect(page.getByTestId('session-overview')).toContainText('1 of 1 swing graded');
+  await openStrokesTab(page);
+
+  await expect(getSwingCards(page)).toHaveText([/Groundstroke/]);
 });
