@@ -7,6 +7,7 @@ import { CaptureActions } from '@/src/components/capture/CaptureActions';
 import { useTabContentStyle } from '@/src/components/session/use-tab-content-style';
 import { ActionButton } from '@/src/components/ui/ActionButton';
 import { EmptyState } from '@/src/components/ui/EmptyState';
+import { LoadingState } from '@/src/components/ui/LoadingState';
 import { useSwings } from '@/src/hooks/use-session-data';
 import type { Session } from '@/src/storage/session-schema';
 
@@ -19,6 +20,10 @@ export function SessionCoaching({ session }: { session: Session }): ReactElement
   const swingsResource = useSwings(session);
   const swings = swingsResource.status === 'ready' ? swingsResource.value : [];
 
+  // Only the swings distinguish a session without detections from one whose detections are all excluded.
+  if (session.swingCount === 0 && swingsResource.status === 'loading') {
+    return <LoadingState message="Loading your coaching…" />;
+  }
   if (swings.length > 0 && swings.every(({ excluded }) => excluded)) {
     return (
       <EmptyState
