@@ -1,5 +1,5 @@
 import type { FrameSample } from '@/src/analysis/frame-samples';
-import type { JointName, Joints, Rect, Size } from '@/src/analysis/joints';
+import type { JointName, Joints, Point, Rect, Size } from '@/src/analysis/joints';
 import type { Arm } from '@/src/analysis/types';
 import { colors } from '@/src/theme/colors';
 
@@ -74,17 +74,30 @@ function buildBoneLines(joints: Joints, frameSize: Size, style: SkeletonStyle): 
     const start = joints[bone[0]];
     const end = joints[bone[1]];
     if (!start || !end) continue;
-    lines.push({
-      kind: 'line',
-      x1: start.x / frameSize.width,
-      y1: start.y / frameSize.height,
-      x2: end.x / frameSize.width,
-      y2: end.y / frameSize.height,
-      strokeWidth: style.boneWidth,
-      color: bone.every((name) => style.accentedJointNames.includes(name)) ? colors.primary : colors.white,
-    });
+    const color = bone.every((name) => style.accentedJointNames.includes(name))
+      ? colors.primary
+      : colors.white;
+    lines.push(buildLine(start, end, frameSize, { strokeWidth: style.boneWidth, color }));
   }
   return lines;
+}
+
+/** `start` and `end` are in pixels of the frame. */
+export function buildLine(
+  start: Point,
+  end: Point,
+  { width, height }: Size,
+  { strokeWidth, color }: Pick<LinePrimitive, 'strokeWidth' | 'color'>,
+): LinePrimitive {
+  return {
+    kind: 'line',
+    x1: start.x / width,
+    y1: start.y / height,
+    x2: end.x / width,
+    y2: end.y / height,
+    strokeWidth,
+    color,
+  };
 }
 
 function buildJointCircles(joints: Joints, frameSize: Size, style: SkeletonStyle): CirclePrimitive[] {

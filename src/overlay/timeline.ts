@@ -1,5 +1,6 @@
 import { getFrameSample, type SessionSamples } from '@/src/analysis/frame-samples';
 import { findSampleIndex, getSampleTimeMs, type JointSamples } from '@/src/analysis/joint-samples';
+import { clamp, findMaxBy } from '@/src/analysis/series/statistics';
 import type { Swing } from '@/src/analysis/types';
 
 import { buildDisplayList, type DisplayListOptions } from './build-display-list';
@@ -51,17 +52,34 @@ export function findNearestSampleTimeMs(samples: JointSamples, timeMs: number): 
   return timeMs - previousMs <= nextMs - timeMs ? previousMs : nextMs;
 }
 
+/** Returns the timestamp of the sample after (1) or before (-1) the one at `timeMs`, clamped to the video. */
+export function findAdjacentSampleTimeMs(samples: JointSamples, timeMs: number, direction: 1 | -1): number {
+  const frameIndex = findSampleIndex(samples, Math.round(timeMs)) + direction;
+  return getSampleTimeMs(samples, clamp(frameIndex, 0, samples.frameCount - 1));
+}
+
+/** Returns the indexes of the samples in the window of `swing`. */
+export function getSwingFrameIndexes(samples: JointSamples, { startMs, endMs }: Swing): number[] {
+  const firstIndex = findSampleIndex(samples, startMs - 1) + 1;
+  const lastIndex = findSampleIndex(samples, endMs);
+  return Array.from({ length: lastIndex - firstIndex + 1 }, (_, offset) => firstIndex + offset);
+}
+
+/** Returns the swing whose peak is closest to `timeMs`, or null when `swings` is empty. */
+export function findNearestSwing(swings: readonly Swing[], timeMs: number): Swing | null {
+  return findMaxBy(swings, ({ peakMs }) => -Math.abs(peakMs - timeMs));
+}
+
 /** Returns the non-excluded swing whose window contains `timeMs`. Where windows overlap, the nearest peak decides. */
 export function findSwingAtTime(swings: readonly Swing[], timeMs: number): Swing | null {
   const candidates = swings.filter(
     (swing) => swing.startMs <= timeMs && timeMs <= swing.endMs && !swing.excluded,
   );
-  candidates.sort((first, second) => Math.abs(first.peakMs - timeMs) - Math.abs(second.peakMs - timeMs));
-  return candidates[0] ?? null;
+  return findNearestSwing(candidates, timeMs);
 }
 
 /** A sample is drawn until the next sample, for at most `MAX_SAMPLE_DURATION_MS`. The result is exclusive. */
-function getSampleEndMs(samples: JointSamples, frameIndex: number): number {
+export function getSampleEndMs(samples: JointSamples, frameIndex: number): number {
   const expiryMs = getSampleTimeMs(samples, frameIndex) + MAX_SAMPLE_DURATION_MS;
   const isLastSample = frameIndex === samples.frameCount - 1;
   return isLastSample ? expiryMs : Math.min(expiryMs, getSampleTimeMs(samples, frameIndex + 1));

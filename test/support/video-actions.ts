@@ -24,9 +24,15 @@ export function getVideoPlayer(): FakeVideoPlayer {
   return screen.getByTestId('video-view', { includeHiddenElements: true }).props.player;
 }
 
-/** Loads the mounted player and lays out its scrubber. */
-export async function loadVideo(durationMs: number) {
-  getVideoPlayer().completeLoad(durationMs);
+export function getVideoPlayers(): FakeVideoPlayer[] {
+  return screen
+    .getAllByTestId('video-view', { includeHiddenElements: true })
+    .map(({ props }) => props.player);
+}
+
+/** Loads the mounted players, one per duration, and lays out their scrubber. */
+export async function loadVideo(...durationsMs: number[]) {
+  getVideoPlayers().forEach((player, index) => player.completeLoad(durationsMs[index]));
   const layout = { width: TRACK_WIDTH + 2 * TRACK_INSET };
   fireEvent(screen.getByTestId('scrubber'), 'layout', { nativeEvent: { layout } });
   await advanceTime(0);
@@ -46,8 +52,12 @@ export async function dragScrubber(fraction: number, finalState: State = State.E
 
 /** Returns the end points of the drawn bones, in pixels of the frame. */
 export function getSkeletonPoints() {
-  return screen
-    .getByTestId('skeleton-overlay')
+  return getLinePoints(screen.getByTestId('skeleton-overlay'));
+}
+
+/** Returns the end points of the lines in `overlay`, in pixels of the frame. */
+export function getLinePoints(overlay: ReturnType<typeof screen.getByTestId>) {
+  return overlay
     .findAllByType(Path)
     .filter(({ props }) => props.fill === 'none')
     .flatMap(({ props }) => [...props.d.matchAll(/[ML](\S+) ([\d.-]+)/g)])

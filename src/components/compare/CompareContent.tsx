@@ -9,12 +9,14 @@ import { useReadySessions } from '@/src/hooks/use-sessions';
 import { colors } from '@/src/theme/colors';
 import { radii, spacing } from '@/src/theme/layout';
 
+import type { ComparisonMode } from './CompareHeader';
 import { ComparisonNumbers } from './ComparisonNumbers';
 import { SessionPairSelector } from './SessionPairSelector';
+import { SwingComparison } from './SwingComparison';
 import { useSessionPair } from './use-session-pair';
 
 /** Requires a loaded library. */
-export function CompareContent(): ReactElement {
+export function CompareContent({ mode }: { mode: ComparisonMode }): ReactElement {
   const { pair, hasDeletedSelection, selectPair } = useSessionPair();
   const sessionCount = useReadySessions().length;
   const paddingBottom = useFloatingControlsPadding();
@@ -44,8 +46,8 @@ export function CompareContent(): ReactElement {
           style={styles.notice}
         />
       )}
-      <SessionPairSelector pair={pair} onChange={selectPair} />
-      <ComparisonNumbers pair={pair} />
+      <SessionPairSelector pair={pair} isCompact={mode === 'swings'} onChange={selectPair} />
+      {mode === 'numbers' ? <ComparisonNumbers pair={pair} /> : <SwingComparison pair={pair} />}
     </ScrollView>
   );
 }

@@ -16,10 +16,12 @@ import { SIDE_LABELS, type ComparisonSide } from './session-pair';
 interface SelectedSessionProps {
   side: ComparisonSide;
   session: Session;
+  /** Omits the date and the thumbnail. */
+  isCompact: boolean;
   onPress: () => void;
 }
 
-export function SelectedSession({ side, session, onPress }: SelectedSessionProps): ReactElement {
+export function SelectedSession({ side, session, isCompact, onPress }: SelectedSessionProps): ReactElement {
   const date = formatDate(session.createdAt);
   return (
     <TouchTarget
@@ -30,8 +32,12 @@ export function SelectedSession({ side, session, onPress }: SelectedSessionProps
       testID={`compare-${side}`}
     >
       <Text style={styles.sideLabel}>{SIDE_LABELS[side]}</Text>
-      <Chip icon="calendar" label={date} color={colors.primaryLight} style={styles.date} />
-      <SessionThumbnail session={session} style={styles.thumbnail} />
+      {!isCompact && (
+        <>
+          <Chip icon="calendar" label={date} color={colors.primaryLight} style={styles.date} />
+          <SessionThumbnail session={session} style={styles.thumbnail} />
+        </>
+      )}
       <View style={styles.nameRow}>
         <Text numberOfLines={1} style={styles.name}>
           {session.name}

@@ -10,26 +10,29 @@ import { SessionPicker } from './SessionPicker';
 
 interface SessionPairSelectorProps {
   pair: SessionPair;
+  isCompact: boolean;
   onChange: (pair: SessionPair) => void;
 }
 
-export function SessionPairSelector({ pair, onChange }: SessionPairSelectorProps): ReactElement {
+export function SessionPairSelector({ pair, isCompact, onChange }: SessionPairSelectorProps): ReactElement {
   return (
     <View style={styles.row}>
       <SessionPicker
         side="before"
         session={pair.before}
+        isCompact={isCompact}
         onChange={(session) => onChange(replaceSide(pair, 'before', session))}
       />
       <IconButton
         icon="swap-horizontal"
         accessibilityLabel="Swap sessions"
         onPress={() => onChange(swapSides(pair))}
-        style={styles.swapButton}
+        style={[styles.swapButton, isCompact && styles.compactSwapButton]}
       />
       <SessionPicker
         side="after"
         session={pair.after}
+        isCompact={isCompact}
         onChange={(session) => onChange(replaceSide(pair, 'after', session))}
       />
     </View>
@@ -44,4 +47,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: applyOpacity(colors.primary, 0.22),
   },
+  compactSwapButton: { marginTop: 0 },
 });

@@ -16,11 +16,12 @@ import { SIDE_LABELS, type ComparisonSide } from './session-pair';
 interface SessionPickerProps {
   side: ComparisonSide;
   session: Session;
+  isCompact: boolean;
   onChange: (session: Session) => void;
 }
 
 /** One side's session, and the sheet that replaces it. */
-export function SessionPicker({ side, session, onChange }: SessionPickerProps): ReactElement {
+export function SessionPicker({ side, session, isCompact, onChange }: SessionPickerProps): ReactElement {
   const sessions = useReadySessions();
   const { sheetProps, openSheet } = useBottomSheet();
 
@@ -31,7 +32,7 @@ export function SessionPicker({ side, session, onChange }: SessionPickerProps): 
 
   return (
     <>
-      <SelectedSession side={side} session={session} onPress={openSheet} />
+      <SelectedSession side={side} session={session} isCompact={isCompact} onPress={openSheet} />
       <BottomSheet
         {...sheetProps}
         title={`Choose the “${SIDE_LABELS[side]}” session`}

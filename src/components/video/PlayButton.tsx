@@ -6,9 +6,9 @@ import { IconButton } from '@/src/components/ui/IconButton';
 import { colors } from '@/src/theme/colors';
 import { radii } from '@/src/theme/layout';
 
-import type { PlaybackStore } from './playback-store';
+import type { TransportStore } from './transport';
 
-export function PlayButton({ playback }: { playback: PlaybackStore }): ReactElement {
+export function PlayButton({ playback }: { playback: TransportStore }): ReactElement {
   const isPlaying = useStore(playback, (state) => state.isPlaying);
   const isReady = useStore(playback, (state) => state.status === 'ready');
   const { play, pause } = playback.getState();

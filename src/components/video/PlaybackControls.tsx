@@ -1,47 +1,77 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import * as Haptics from 'expo-haptics';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { IconButton } from '@/src/components/ui/IconButton';
 import { Panel } from '@/src/components/ui/Panel';
-import { formatTimestamp } from '@/src/format/time';
-import { spacing } from '@/src/theme/layout';
-import { textStyles } from '@/src/theme/typography';
+import { colors } from '@/src/theme/colors';
+import { radii, spacing } from '@/src/theme/layout';
 
 import { PlayButton } from './PlayButton';
 import { Scrubber, type ScrubberProps } from './Scrubber';
-import { SpeedControl } from './SpeedControl';
+import type { TransportStore } from './transport';
 
-export function PlaybackControls({ playback, range, markers }: ScrubberProps): ReactElement {
+interface PlaybackControlsProps extends ScrubberProps {
+  /** Displayed before and after the play and frame buttons. */
+  leading: ReactNode;
+  trailing: ReactNode;
+  /** Displayed below the buttons. */
+  children: ReactNode;
+}
+
+export function PlaybackControls({
+  playback,
+  range,
+  markers,
+  leading,
+  trailing,
+  children,
+}: PlaybackControlsProps): ReactElement {
   return (
     <Panel style={styles.panel}>
       <Scrubber playback={playback} range={range} markers={markers} />
       <View style={styles.row}>
+        <View style={styles.side}>{leading}</View>
+        <FrameStepButton playback={playback} direction={-1} />
         <PlayButton playback={playback} />
-        <ElapsedTime playback={playback} range={range} />
-        <View style={styles.speed}>
-          <SpeedControl playback={playback} />
-        </View>
+        <FrameStepButton playback={playback} direction={1} />
+        <View style={styles.side}>{trailing}</View>
       </View>
+      {children}
     </Panel>
   );
 }
 
-/** Hidden from screen readers, because the scrubber announces the same values. */
-function ElapsedTime({ playback, range }: Omit<ScrubberProps, 'markers'>): ReactElement {
-  const elapsedTime = useStore(playback, ({ timeMs }) => formatTimestamp(timeMs - range.startMs));
+function FrameStepButton({
+  playback,
+  direction,
+}: {
+  playback: TransportStore;
+  direction: 1 | -1;
+}): ReactElement {
+  const isReady = useStore(playback, ({ status }) => status === 'ready');
+
+  function handlePress(): void {
+    const { timeMs, stepFrame } = playback.getState();
+    stepFrame(direction);
+    if (playback.getState().timeMs !== timeMs) void Haptics.selectionAsync();
+  }
+
   return (
-    <View aria-hidden>
-      <Text style={textStyles.numberSmall} testID="elapsed-time">
-        {elapsedTime}
-      </Text>
-      <Text style={textStyles.caption}>of {formatTimestamp(range.endMs - range.startMs)}</Text>
-    </View>
+    <IconButton
+      icon={direction === 1 ? 'chevron-forward' : 'chevron-back'}
+      accessibilityLabel={direction === 1 ? 'Next frame' : 'Previous frame'}
+      onPress={handlePress}
+      disabled={!isReady}
+      style={styles.stepButton}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   panel: { gap: spacing.sm, padding: spacing.md },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
-  // With large text, the speed control wraps onto a row of its own.
-  speed: { flexGrow: 1, flexBasis: 170 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  side: { flex: 1, alignItems: 'center' },
+  stepButton: { borderRadius: radii.pill, backgroundColor: colors.separator },
 });

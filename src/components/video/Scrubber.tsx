@@ -5,16 +5,16 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { MIN_TOUCH_TARGET_SIZE } from '@/src/theme/layout';
 
-import type { PlaybackStore } from './playback-store';
 import { convertTimeToX, convertXToTime, type ScrubberScale, type TimeRange } from './scrubber-scale';
 import { ScrubberMarkers, type ScrubberMarker } from './ScrubberMarkers';
 import { ScrubberTrack } from './ScrubberTrack';
+import type { TransportStore } from './transport';
 
 const DRAG_ACTIVATION_DISTANCE = 4;
 const MARKER_HIT_RADIUS = 14;
 
 export interface ScrubberProps {
-  playback: PlaybackStore;
+  playback: TransportStore;
   range: TimeRange;
   markers: readonly ScrubberMarker[];
 }

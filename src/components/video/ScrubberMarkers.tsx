@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { formatScore } from '@/src/format/numbers';
-import { getScoreColor } from '@/src/theme/score-colors';
 import { fontFamilies, textStyles } from '@/src/theme/typography';
 
 import { convertTimeToX, TRACK_CENTER_Y, type ScrubberScale } from './scrubber-scale';
 
-const LABEL_WIDTH = 24;
+const LABEL_WIDTH = 40;
+const MIN_LABEL_SPACING = 24;
 const TICK_HEIGHT = 20;
 const MAX_LABEL_FONT_SCALE = 1.1;
 
 export interface ScrubberMarker {
   peakMs: number;
-  score: number | null;
+  label: string;
+  color: string;
 }
 
 interface ScrubberMarkersProps {
@@ -22,22 +22,24 @@ interface ScrubberMarkersProps {
   scale: ScrubberScale;
 }
 
-/** One score-coloured tick per marker. The scores are shown above the ticks unless any two would overlap. */
+/** One tick per marker. The labels are shown above the ticks unless any two would overlap. */
 export function ScrubberMarkers({ markers, scale }: ScrubberMarkersProps): ReactElement {
   const positions = markers.map(({ peakMs }) => convertTimeToX(scale, peakMs));
-  const hasLabels = positions.every((x, index) => index === 0 || x - positions[index - 1] >= LABEL_WIDTH);
+  const hasLabels = positions.every(
+    (x, index) => index === 0 || x - positions[index - 1] >= MIN_LABEL_SPACING,
+  );
 
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      {markers.map(({ peakMs, score }, index) => (
+      {markers.map(({ peakMs, label, color }, index) => (
         <View key={peakMs} style={[styles.marker, { left: positions[index] - LABEL_WIDTH / 2 }]}>
           {hasLabels && (
             <Text maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE} style={styles.label}>
-              {formatScore(score)}
+              {label}
             </Text>
           )}
           <View
-            style={[styles.tick, !hasLabels && styles.narrowTick, { backgroundColor: getScoreColor(score) }]}
+            style={[styles.tick, !hasLabels && styles.narrowTick, { backgroundColor: color }]}
             testID="scrubber-marker"
           />
         </View>

@@ -6,7 +6,6 @@ import { formatTimestamp } from '@/src/format/time';
 import { colors } from '@/src/theme/colors';
 import { radii } from '@/src/theme/layout';
 
-import type { PlaybackStore } from './playback-store';
 import {
   convertTimeToX,
   THUMB_SIZE,
@@ -14,6 +13,7 @@ import {
   TRACK_INSET,
   type ScrubberScale,
 } from './scrubber-scale';
+import type { TransportStore } from './transport';
 
 const TRACK_HEIGHT = 6;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -21,7 +21,7 @@ const ACCESSIBILITY_STEP_COUNT = 40;
 const MIN_ACCESSIBILITY_STEP_MS = 200;
 
 interface ScrubberTrackProps {
-  playback: PlaybackStore;
+  playback: TransportStore;
   scale: ScrubberScale;
   /** Drawn above the track and below the thumb. */
   children: ReactNode;

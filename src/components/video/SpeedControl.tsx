@@ -3,16 +3,19 @@ import { useStore } from 'zustand';
 
 import { SegmentedControl } from '@/src/components/ui/SegmentedControl';
 
-import type { PlaybackStore } from './playback-store';
+import type { TransportStore } from './transport';
 
-const RATE_OPTIONS = [0.25, 0.5, 1].map((rate) => ({ value: rate, label: `${rate}×` }));
+interface SpeedControlProps {
+  playback: TransportStore;
+  rates: readonly number[];
+}
 
-export function SpeedControl({ playback }: { playback: PlaybackStore }): ReactElement {
+export function SpeedControl({ playback, rates }: SpeedControlProps): ReactElement {
   const rate = useStore(playback, (state) => state.rate);
   return (
     <SegmentedControl
       accessibilityLabel="Playback speed"
-      options={RATE_OPTIONS}
+      options={rates.map((value) => ({ value, label: `${value}×` }))}
       value={rate}
       onChange={playback.getState().setRate}
     />

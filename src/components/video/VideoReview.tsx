@@ -14,10 +14,11 @@ import { textStyles } from '@/src/theme/typography';
 
 import { CurrentSwingPanel } from './CurrentSwingPanel';
 import { FrameReadout } from './FrameReadout';
-import { PlaybackControls } from './PlaybackControls';
+import { ReviewControls } from './ReviewControls';
 import { useSeekRequest } from './seek-request';
 import { SkeletonVideo, type VideoAnalysis } from './SkeletonVideo';
 import { usePlayback } from './use-playback';
+import { useSwingLoop } from './use-swing-loop';
 
 /** A fraction of the window's height that keeps the controls visible below a portrait clip. */
 const MAX_VIDEO_HEIGHT_FRACTION = 0.45;
@@ -37,6 +38,8 @@ export function VideoReview({ session, analysis, onRetry }: VideoReviewProps): R
     samples: analysis?.samples ?? null,
   });
   useSeekRequest(playback);
+  const swings = analysis?.swings.filter((swing) => !swing.excluded) ?? [];
+  const loop = useSwingLoop(playback, swings);
   const hasFailed = useStore(playback, ({ status }) => status === 'failed');
   const windowSize = useWindowDimensions();
   const contentStyle = useTabContentStyle();
@@ -54,7 +57,8 @@ export function VideoReview({ session, analysis, onRetry }: VideoReviewProps): R
     );
   }
 
-  const swings = analysis?.swings.filter((swing) => !swing.excluded) ?? [];
+  // The window of a looped swing can overlap that of the next swing.
+  const displayedSwings = loop.loopedSwing ? [loop.loopedSwing] : swings;
   const videoWidth = windowSize.width - 2 * spacing.lg;
   const videoHeight = Math.min(
     (videoWidth * session.height) / session.width,
@@ -66,18 +70,14 @@ export function VideoReview({ session, analysis, onRetry }: VideoReviewProps): R
       <SkeletonVideo
         player={player}
         playback={playback}
-        analysis={analysis}
+        analysis={analysis && { samples: analysis.samples, swings: displayedSwings }}
         style={[styles.video, { height: videoHeight }]}
       />
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={[contentStyle, styles.content]}>
-        <PlaybackControls
-          playback={playback}
-          range={{ startMs: 0, endMs: session.durationMs }}
-          markers={swings}
-        />
+        <ReviewControls playback={playback} durationMs={session.durationMs} swings={swings} loop={loop} />
         {analysis ? (
           <>
-            <CurrentSwingPanel playback={playback} swings={swings} />
+            <CurrentSwingPanel playback={playback} swings={displayedSwings} />
             <Panel style={styles.readout}>
               <FrameReadout playback={playback} samples={analysis.samples} />
             </Panel>

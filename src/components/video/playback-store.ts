@@ -3,25 +3,21 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { JointSamples } from '@/src/analysis/joint-samples';
 import { clamp } from '@/src/analysis/series/statistics';
-import { findNearestSampleTimeMs } from '@/src/overlay/timeline';
+import { findAdjacentSampleTimeMs, findNearestSampleTimeMs } from '@/src/overlay/timeline';
+
+import type { TimeRange } from './scrubber-scale';
+import type { TransportState } from './transport';
 
 /** Keeps the native conversion from seconds, which rounds down, from landing before a frame's timestamp. */
 const SEEK_OFFSET_MS = 0.5;
+/** The frame step of a video whose samples are unreadable. */
+const DEFAULT_FRAME_DURATION_MS = 1000 / 30;
 
-export interface PlaybackState {
-  status: 'loading' | 'ready' | 'failed';
-  /** While paused, this is the timestamp of a sample, so that the skeleton belongs to the displayed frame. */
-  timeMs: number;
-  isPlaying: boolean;
-  rate: number;
-  /** Restarts from the beginning when `timeMs` is at the end. */
-  play(): void;
-  pause(): void;
-  /** Pauses on the sample nearest to `timeMs`. A seek before the video has loaded is applied when it loads. */
-  seekTo(timeMs: number): void;
-  setRate(rate: number): void;
-  /** Optimizes the player for the frequent seeks of a drag. */
-  setScrubbing(isScrubbing: boolean): void;
+export interface PlaybackState extends TransportState {
+  /** Returns the player's position now. During playback, `timeMs` is up to one animation frame older. */
+  readTimeMs(): number;
+  /** Repeats `range` during playback. Null plays to the end of the video. */
+  setLoopRange(range: TimeRange | null): void;
   /** Returns the unsubscribe function, which is safe to call after the player has been released. */
   subscribeToPlayer(): () => void;
 }
@@ -34,7 +30,10 @@ export interface PlaybackTimeline {
   samples: JointSamples | null;
 }
 
-/** Creates the controller of one video. Components select from it, so a new frame re-renders no ancestor. */
+/**
+ * Creates the controller of one video. Components select from it, so a new frame re-renders no ancestor.
+ * While paused, `timeMs` is the timestamp of a sample, so that the skeleton belongs to the displayed frame.
+ */
 export function createPlaybackStore(
   player: VideoPlayer,
   { durationMs, samples }: PlaybackTimeline,
@@ -45,10 +44,26 @@ export function createPlaybackStore(
 
   return createStore<PlaybackState>((set, get) => {
     let animationFrameId = 0;
+    let loopRange: TimeRange | null = null;
 
     function pollPlayerTime(): void {
       animationFrameId = requestAnimationFrame(pollPlayerTime);
-      set({ timeMs: player.currentTime * 1000 });
+      const previousTimeMs = get().timeMs;
+      const timeMs = get().readTimeMs();
+      set({ timeMs });
+      // Only the crossing restarts the loop, because the player can report its old position until a seek ends.
+      if (loopRange && previousTimeMs < loopRange.endMs && timeMs >= loopRange.endMs) restartLoop(loopRange);
+    }
+
+    function restartLoop({ startMs }: TimeRange): void {
+      player.currentTime = (startMs + SEEK_OFFSET_MS) / 1000;
+      // iOS pauses at the end of the video.
+      player.play();
+    }
+
+    function isOutsideRange({ startMs, endMs }: TimeRange): boolean {
+      const timeMs = get().readTimeMs();
+      return timeMs < snapTime(startMs) || timeMs >= endMs;
     }
 
     function seekPlayer(): void {
@@ -70,7 +85,13 @@ export function createPlaybackStore(
     function handlePlayingChange(isPlayerPlaying: boolean): void {
       if (isPlayerPlaying === get().isPlaying) return;
       if (isPlayerPlaying) player.pause();
-      else if (player.status !== 'loading') get().pause();
+      else if (loopRange && isOutsideRange(loopRange)) restartLoop(loopRange);
+      else if (!player.playing && player.status !== 'loading') get().pause();
+    }
+
+    function handlePlayToEnd(): void {
+      if (loopRange && get().isPlaying) restartLoop(loopRange);
+      else get().pause();
     }
 
     return {
@@ -82,7 +103,8 @@ export function createPlaybackStore(
       play() {
         const { status, isPlaying, timeMs, rate, seekTo } = get();
         if (status !== 'ready' || isPlaying) return;
-        if (timeMs >= snapTime(durationMs)) seekTo(0);
+        if (loopRange && isOutsideRange(loopRange)) seekTo(loopRange.startMs);
+        else if (timeMs >= snapTime(durationMs)) seekTo(0);
         set({ isPlaying: true });
         player.playbackRate = rate;
         player.play();
@@ -90,7 +112,7 @@ export function createPlaybackStore(
       },
 
       pause() {
-        if (get().isPlaying) get().seekTo(player.currentTime * 1000);
+        if (get().isPlaying) get().seekTo(get().readTimeMs());
       },
 
       seekTo(timeMs) {
@@ -100,6 +122,22 @@ export function createPlaybackStore(
         }
         set({ isPlaying: false, timeMs: snapTime(timeMs) });
         seekPlayer();
+      },
+
+      stepFrame(direction) {
+        const { timeMs, seekTo } = get();
+        seekTo(
+          samples
+            ? findAdjacentSampleTimeMs(samples, timeMs, direction)
+            : timeMs + direction * DEFAULT_FRAME_DURATION_MS,
+        );
+      },
+
+      readTimeMs: () => (get().isPlaying ? player.currentTime * 1000 : get().timeMs),
+
+      setLoopRange(range) {
+        loopRange = range;
+        if (range && get().isPlaying && isOutsideRange(range)) restartLoop(range);
       },
 
       setRate(rate) {
@@ -119,7 +157,7 @@ export function createPlaybackStore(
         const subscriptions = [
           player.addListener('statusChange', ({ status }) => handleStatus(status)),
           player.addListener('playingChange', ({ isPlaying }) => handlePlayingChange(isPlaying)),
-          player.addListener('playToEnd', () => get().pause()),
+          player.addListener('playToEnd', handlePlayToEnd),
         ];
         handleStatus(player.status);
         return () => {

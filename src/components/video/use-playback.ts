@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { createPlaybackStore, type PlaybackStore, type PlaybackTimeline } from './playback-store';
+import type { TransportStore } from './transport';
 
 /**
  * Creates a player and its controller, and pauses them when the route or the app loses focus.
@@ -11,13 +12,20 @@ import { createPlaybackStore, type PlaybackStore, type PlaybackTimeline } from '
  */
 export function usePlayback(
   videoUri: string,
-  timeline: PlaybackTimeline,
+  { isMuted = false, ...timeline }: PlaybackTimeline & { isMuted?: boolean },
 ): { player: VideoPlayer; playback: PlaybackStore } {
-  const player = useVideoPlayer(videoUri, configurePlayer);
+  const player = useVideoPlayer(videoUri, (newPlayer) => configurePlayer(newPlayer, isMuted));
   const [playback] = useState(() => createPlaybackStore(player, timeline));
-  const isFocused = useIsFocused();
 
   useEffect(() => playback.getState().subscribeToPlayer(), [playback]);
+  usePauseOnBlur(playback);
+
+  return { player, playback };
+}
+
+/** Pauses `playback` when the route or the app loses focus. */
+export function usePauseOnBlur(playback: TransportStore): void {
+  const isFocused = useIsFocused();
 
   // A `useFocusEffect` cleanup would also run on unmount, when the released player throws on every call.
   useEffect(() => {
@@ -30,11 +38,10 @@ export function usePlayback(
     });
     return () => subscription.remove();
   }, [playback]);
-
-  return { player, playback };
 }
 
-function configurePlayer(player: VideoPlayer): void {
+function configurePlayer(player: VideoPlayer, isMuted: boolean): void {
+  player.muted = isMuted;
   // The default mode stops the audio of other apps.
   player.audioMixingMode = 'mixWithOthers';
   // AirPlay would move the video to another display, without the skeleton.

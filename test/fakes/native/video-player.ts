@@ -13,6 +13,7 @@ const IOS_TIMESCALE = 2 ** 31 - 1;
 export class FakeVideoPlayer {
   status: VideoPlayerStatus = 'loading';
   playing = false;
+  muted = false;
   audioMixingMode = Platform.OS === 'ios' ? 'doNotMix' : 'auto';
   scrubbingModeOptions = { scrubbingModeEnabled: false };
   isReleased = false;
