@@ -2,9 +2,10 @@ import type { BodySeries } from '@/src/analysis/body/body-series';
 import type { Series } from '@/src/analysis/series/series';
 import { computeSpeeds } from '@/src/analysis/series/velocity';
 import type { MetricName } from '@/src/analysis/types';
+import { computeElbowAngles } from './elbow-angle';
 import { computeKneeAngles } from './knee-angle';
 import { computeHipLineAngles, computeShoulderLineAngles } from './line-angle';
-import { computeElbowAngles, computeStanceRatios, computeTorsoLeans } from './posture';
+import { computeStanceRatios, computeTorsoLeans } from './posture';
 
 export type FrameMetrics = Record<MetricName, Series>;
 
