@@ -1,11 +1,15 @@
 import type { BodySeries } from '@/src/analysis/body/body-series';
 import type { DetectedSwing } from '@/src/analysis/detection/detect-swings';
 import { computeMaximum } from '@/src/analysis/series/statistics';
-import { listIntervalSpeeds } from './interval-speeds';
+import { listObservedIntervals, type IntervalLimits } from './observed-intervals';
 import { measureTorsoLength } from './torso-length';
 
-/** Four frame intervals at 30 fps and three at 24 fps. A shorter interval amplifies detector jitter. */
-const MIN_INTERVAL_MS = 120;
+const INTERVAL_LIMITS: IntervalLimits = {
+  // Four frame intervals at 30 fps and three at 24 fps. A shorter interval amplifies detector jitter.
+  minDurationMs: 120,
+  // Detection uses wrist speed relative to the hips, which can peak in another frame than a speed in the image.
+  maxPeakOffsetMs: 150,
+};
 /**
  * A stroke's peak speed is `hypot(1, intervalMs / PEAK_DURATION_MS)` times its mean speed over `intervalMs`.
  * Calibrated against 3D motion capture for intervals of 133 to 500 ms, so it also covers typical motion in depth.
@@ -14,12 +18,14 @@ const PEAK_DURATION_MS = 220;
 
 /** Returns the highest speed of a wrist that holds the racket, in torsos per second. */
 export function measurePeakSpeed({ peakIndex, racketArms }: DetectedSwing, body: BodySeries): number {
-  const peakSpeeds = racketArms
-    .flatMap((arm) =>
-      listIntervalSpeeds(body.joints[`${arm}Wrist`], body.timeline, peakIndex, MIN_INTERVAL_MS),
-    )
-    .map(
-      ({ intervalMs, meanSpeedPxPerSec }) => meanSpeedPxPerSec * Math.hypot(1, intervalMs / PEAK_DURATION_MS),
-    );
+  const peakSpeeds = racketArms.flatMap((arm) => {
+    const { x, y } = body.joints[`${arm}Wrist`];
+    const intervals = listObservedIntervals(x, body.timeline, peakIndex, INTERVAL_LIMITS);
+    return intervals.map(({ firstIndex, lastIndex, durationMs }) => {
+      const distance = Math.hypot(x[lastIndex] - x[firstIndex], y[lastIndex] - y[firstIndex]);
+      const meanSpeedPxPerSec = (1000 * distance) / durationMs;
+      return meanSpeedPxPerSec * Math.hypot(1, durationMs / PEAK_DURATION_MS);
+    });
+  });
   return computeMaximum(peakSpeeds) / measureTorsoLength(body, peakIndex);
 }

@@ -22,6 +22,7 @@ export interface MeasuredSwing extends DetectedSwing {
 export function measureSwing(swing: DetectedSwing, body: BodySeries, metrics: FrameMetrics): MeasuredSwing {
   const range = findFrameRange(body.timeline, swing.peakIndex, SWING_WINDOW);
   const peakSpeedTorsoPerSec = measurePeakSpeed(swing, body);
+  const turnDeg = measureTurn(swing, body);
   const { minKneeDeg, kneeExtensionDeg } = measureKneeBend(metrics, range);
   const isServe = swing.type === 'serve';
   return {
@@ -29,13 +30,13 @@ export function measureSwing(swing: DetectedSwing, body: BodySeries, metrics: Fr
     coverage: measureTrackingCoverage(swing, body),
     keyNumbers: {
       peakSpeedTorsoPerSec: toNullable(peakSpeedTorsoPerSec),
-      turnDeg: toNullable(measureTurn(swing, body)),
+      turnDeg: toNullable(turnDeg),
       minKneeDeg: toNullable(minKneeDeg),
       finishDeg: toNullable(measureFinish(body, swing.peakIndex)),
     },
     measurements: {
       kneeExtensionDeg: toNullable(kneeExtensionDeg),
-      trunkShare: toNullable(measureTrunkShare(swing, body, peakSpeedTorsoPerSec)),
+      trunkShare: toNullable(measureTrunkShare(swing, body, peakSpeedTorsoPerSec, turnDeg)),
       trophyTiltDeg: isServe ? toNullable(measureTrophyTilt(swing, body)) : null,
       reachTorso: isServe ? toNullable(measureReach(swing, body)) : null,
     },

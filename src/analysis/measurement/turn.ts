@@ -1,16 +1,13 @@
 import type { BodySeries } from '@/src/analysis/body/body-series';
 import type { DetectedSwing } from '@/src/analysis/detection/detect-swings';
-import { computeProjectionAngle, MIN_SHOULDER_WIDTH_TORSO } from '@/src/analysis/metrics/line-angle';
-import { findMaximum, findMinimum } from '@/src/analysis/series/series';
+import { computeProjectionAngle } from '@/src/analysis/metrics/line-angle';
 import { findFrameRange, type TimeWindow } from '@/src/analysis/series/timeline';
 import { DEGREES_PER_RADIAN } from '@/src/analysis/series/vectors';
 import { SWING_WINDOW } from '@/src/analysis/swing-window';
-import { measureTorsoLength } from './torso-length';
+import { measureShoulderSpan, MIN_PASS_WIDTH_FRACTION } from './shoulder-span';
 
 /** The shoulders can pass the image plane before the swing's window starts, and return after it ends. */
 const CONTEXT_WINDOW: TimeWindow = { startMs: -1200, endMs: 800 };
-/** A maximum below this fraction of the shoulder width is a reversal, not a pass through the image plane. */
-const MIN_PASS_WIDTH_FRACTION = 0.85;
 /** A dip below this fraction of the shoulder width is a rotation back toward the camera axis. */
 const MIN_DIP_WIDTH_FRACTION = 0.25;
 /** Detector jitter alone narrows the smoothed shoulder line by this fraction. */
@@ -49,11 +46,7 @@ function measureOvershoot(body: BodySeries, peakIndex: number, shoulderWidth: nu
 
 /** Returns the range of the shoulders' rotation about the vertical axis in the swing's window, in degrees. */
 export function measureTurn({ peakIndex }: DetectedSwing, body: BodySeries): number {
-  const range = findFrameRange(body.timeline, peakIndex, SWING_WINDOW);
-  const maxX = findMaximum(body.shoulderVector.x, range).value;
-  const minX = findMinimum(body.shoulderVector.x, range).value;
-  const minShoulderWidth = MIN_SHOULDER_WIDTH_TORSO * measureTorsoLength(body, peakIndex);
-  const shoulderWidth = Math.max(maxX, -minX, minShoulderWidth);
+  const { minX, maxX, shoulderWidth } = measureShoulderSpan(body, peakIndex);
   const projectedTurnDeg =
     computeProjectionAngle(maxX, shoulderWidth) - computeProjectionAngle(minX, shoulderWidth);
   const overshootDeg =

@@ -12,8 +12,8 @@ export interface ScoringCurve {
 
 export const SCORING_CURVES: Record<CurveInput, ScoringCurve> = {
   // Full marks need 90 degrees of shoulder-hip separation. One camera cannot measure the hip line reliably,
-  // so the separation is estimated as 0.6 of the shoulder turn.
-  turnDeg: { zeroScoreAt: 0, fullScoreAt: 150 },
+  // so the separation is estimated as 0.53 of the measured shoulder turn, a ratio calibrated on motion capture.
+  turnDeg: { zeroScoreAt: 0, fullScoreAt: 170 },
   minKneeDeg: { zeroScoreAt: 170, fullScoreAt: 120 },
   kneeExtensionDeg: { zeroScoreAt: 0, fullScoreAt: 30 },
   trunkShare: { zeroScoreAt: 0.1, fullScoreAt: 0.5 },

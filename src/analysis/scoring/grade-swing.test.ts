@@ -7,7 +7,7 @@ function gradeInputs({
   bodyPartFractions = {},
   ...overrides
 } = {}) {
-  const { peakSpeedTorsoPerSec = 7.5, turnDeg = 75, minKneeDeg = 145, ...measurements } = overrides;
+  const { peakSpeedTorsoPerSec = 7.5, turnDeg = 85, minKneeDeg = 145, ...measurements } = overrides;
   return gradeSwing({
     type,
     coverage: {
@@ -27,7 +27,7 @@ function gradeInputs({
 
 test.each([
   ['turn', { turnDeg: 0 }, 0],
-  ['turn', { turnDeg: 120 }, 80],
+  ['turn', { turnDeg: 136 }, 80],
   ['turn', { turnDeg: 180 }, 100],
   ['legDrive', { minKneeDeg: 175, kneeExtensionDeg: 0 }, 0],
   ['legDrive', { minKneeDeg: 120, kneeExtensionDeg: 0 }, 50],
@@ -43,7 +43,7 @@ test.each([
 
 test('a groundstroke score is the rounded weighted sum of four components', () => {
   // 0.3 * 100 + 0.25 * 50 + 0.25 * 25 + 0.2 * 0 = 48.75
-  expect(gradeInputs({ turnDeg: 150, trunkShare: 0.2, peakSpeedTorsoPerSec: 3 }).score).toBe(49);
+  expect(gradeInputs({ turnDeg: 170, trunkShare: 0.2, peakSpeedTorsoPerSec: 3 }).score).toBe(49);
 });
 
 test('a serve score weights tilt and reach instead of turn', () => {

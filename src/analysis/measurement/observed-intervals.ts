@@ -1,0 +1,41 @@
+import { mapFrameRange, type Series } from '@/src/analysis/series/series';
+import { findFrameRange, type Timeline } from '@/src/analysis/series/timeline';
+import { SWING_WINDOW } from '@/src/analysis/swing-window';
+
+/** Two frames in which a series has a value. */
+export interface ObservedInterval {
+  firstIndex: number;
+  lastIndex: number;
+  durationMs: number;
+}
+
+export interface IntervalLimits {
+  minDurationMs: number;
+  /** The longest time from the peak to the nearest part of an interval. With 0, the interval contains the peak. */
+  maxPeakOffsetMs: number;
+}
+
+/**
+ * Returns the intervals near the peak that join two values of one person. A joint is often hidden at its fastest, so
+ * an interval extends beyond `minDurationMs` to the next frame that has a value.
+ */
+export function listObservedIntervals(
+  series: Series,
+  timeline: Timeline,
+  peakIndex: number,
+  { minDurationMs, maxPeakOffsetMs }: IntervalLimits,
+): ObservedInterval[] {
+  const { timesMs, trackIds } = timeline;
+  const range = findFrameRange(timeline, peakIndex, SWING_WINDOW);
+  const observedIndexes = Array.from(mapFrameRange(range, (index) => index)).filter(
+    (index) => !Number.isNaN(series[index]) && trackIds[index] === trackIds[peakIndex],
+  );
+  return observedIndexes.flatMap((firstIndex, offset) => {
+    if (timesMs[firstIndex] > timesMs[peakIndex] + maxPeakOffsetMs) return [];
+    const lastIndex = observedIndexes
+      .slice(offset)
+      .find((index) => timesMs[index] >= timesMs[firstIndex] + minDurationMs);
+    if (lastIndex === undefined || timesMs[lastIndex] < timesMs[peakIndex] - maxPeakOffsetMs) return [];
+    return { firstIndex, lastIndex, durationMs: timesMs[lastIndex] - timesMs[firstIndex] };
+  });
+}
