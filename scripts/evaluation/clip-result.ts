@@ -1,4 +1,5 @@
 import { analyzeTrack } from '@/src/analysis/analyze-track';
+import type { MetricSeries } from '@/src/analysis/frame-samples';
 import type { PoseTrack } from '@/src/analysis/pose-track';
 import type { Arm, SessionSummary, Swing } from '@/src/analysis/types';
 
@@ -24,6 +25,7 @@ export interface Match<Label extends SwingLabel> {
 
 export interface ClipResult<Clip extends LabeledClip = LabeledClip> {
   clip: Clip;
+  metrics: MetricSeries;
   swings: Swing[];
   summary: SessionSummary;
   matches: Match<Clip['swings'][number]>[];
@@ -44,8 +46,8 @@ export function matchSwings<Label extends SwingLabel>(labels: Label[], swings: S
 }
 
 export function evaluateClip<Clip extends LabeledClip>(clip: Clip): ClipResult<Clip> {
-  const { swings, summary } = analyzeTrack(clip.track);
-  return { clip, swings, summary, matches: matchSwings(clip.swings, swings) };
+  const { metrics, swings, summary } = analyzeTrack(clip.track);
+  return { clip, metrics, swings, summary, matches: matchSwings(clip.swings, swings) };
 }
 
 /** Evaluates each clip with `createTrack(clip)` as its track. The labels stay the same objects. */

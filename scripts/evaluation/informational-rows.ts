@@ -1,16 +1,19 @@
+import { COMPONENT_NAMES } from '@/src/analysis/types';
 import { downsampleTrack, slowTrack } from '@/test/fixtures/track-timing';
 import { mirrorTrack } from '@/test/fixtures/track-transforms';
 import { collectMatches, evaluateClip, evaluateVariant, type ClipResult } from './clip-result';
+import { computeWeaknessShare, computeWrongFocusShare } from './coaching-errors';
 import type { FootageClip, MocapClip } from './dataset';
 import {
   computeArmAccuracy,
   computeFlaggedShare,
+  computeMean,
   computePrecision,
   computeRecall,
   computeShare,
 } from './measures';
 import { projectNoisyClip, type CameraOptions } from './projection';
-import { computeScoreError } from './score-errors';
+import { computeScoreError, listComponentErrors } from './score-errors';
 import { createRow, type Row } from './table';
 
 const CAMERAS: Record<string, CameraOptions> = {
@@ -36,6 +39,21 @@ function buildCameraRows(name: string, results: ClipResult<MocapClip>[]): Row[] 
     createRow(`${name}: recall`, computeRecall(results), 'share'),
     createRow(`${name}: hitting arm`, computeArmAccuracy(results), 'share'),
     createRow(`${name}: score error`, computeScoreError(results), 'points'),
+    createRow(`${name}: wrong focus item`, computeWrongFocusShare(results), 'share'),
+    createRow(`${name}: weaknesses shown as a strength`, computeWeaknessShare(results, 'strength'), 'share'),
+  ];
+}
+
+function buildComponentRows(results: ClipResult<MocapClip>[]): Row[] {
+  return [
+    createRow('Weaknesses shown as a focus item', computeWeaknessShare(results, 'focus'), 'share'),
+    ...COMPONENT_NAMES.flatMap((name) => {
+      const errors = listComponentErrors(results, name);
+      return [
+        createRow(`Component ${name}: bias`, computeMean(errors), 'points'),
+        createRow(`Component ${name}: error`, computeMean(errors.map(Math.abs)), 'points'),
+      ];
+    }),
   ];
 }
 
@@ -62,9 +80,10 @@ function buildSlowMotionRow(clips: MocapClip[], factor: number): Row {
   return createRow(`Motion capture slowed ${factor}x: clips flagged`, computeFlaggedShare(results), 'share');
 }
 
-/** Returns the rows without a target, which show how the analysis transfers to other cameras. */
+/** Returns the rows without a target: the errors of each component, and how the analysis transfers to other cameras. */
 export function buildInformationalRows(footageClips: FootageClip[], mocapClips: MocapClip[]): Row[] {
   return [
+    ...buildComponentRows(mocapClips.map(evaluateClip)),
     ...buildFootageRows(footageClips.filter(({ slowMotion }) => !slowMotion)),
     ...[2, 4, 8].map((factor) => buildSlowMotionRow(mocapClips, factor)),
     ...buildCameraRows('Left-hander', mocapClips.map(createLeftHandedClip).map(evaluateClip)),

@@ -31,7 +31,8 @@ function createFrameTimes(durationMs: number, fps: number, intervalJitter: numbe
   return timesMs;
 }
 
-function interpolateFrame({ frames, fps }: MocapClip, timeMs: number): number[] {
+/** Returns the 3D coordinates at `timeMs`, in the layout of `MocapClip.frames`. */
+export function interpolateFrame({ frames, fps }: MocapClip, timeMs: number): number[] {
   const position = Math.min((timeMs * fps) / 1000, frames.length - 1);
   const nextFrame = frames[Math.ceil(position)];
   return frames[Math.floor(position)].map(

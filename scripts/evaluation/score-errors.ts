@@ -1,19 +1,18 @@
-import { STRENGTH_THRESHOLD } from '@/src/analysis/coaching';
+import { createRecord } from '@/src/analysis/records';
 import { COMPONENT_WEIGHTS, evaluateCurve, SCORING_CURVES } from '@/src/analysis/scoring/curves';
-import { computeMedian } from '@/src/analysis/series/statistics';
 import { COMPONENT_NAMES, type ComponentName, type SwingType } from '@/src/analysis/types';
 import { collectMatches, type ClipResult, type Match } from './clip-result';
 import type { MocapClip, MocapSwing } from './dataset';
-import { computeMean, computeShare, type Figure } from './measures';
+import { computeMean, type Figure } from './measures';
 
 /** The turn curve on the true shoulder-hip separation, which the app can only estimate. */
 const SEPARATION_CURVE = { zeroScoreAt: 0, fullScoreAt: 90 };
 
-/** Applies the scoring curves to the 3D ground truth. The serve components of a groundstroke are NaN. */
+/** Applies the scoring curves to the 3D ground truth. A component without weight in the swing's type is NaN. */
 export function computeReferenceComponents(truth: MocapSwing): Record<ComponentName, number> {
   const scoreInput = (input: keyof MocapSwing & keyof typeof SCORING_CURVES): number =>
     evaluateCurve(SCORING_CURVES[input], truth[input] ?? NaN);
-  return {
+  const scores = {
     turn: evaluateCurve(SEPARATION_CURVE, truth.separationDeg),
     legDrive: (scoreInput('minKneeDeg') + scoreInput('kneeExtensionDeg')) / 2,
     bodyLed: scoreInput('trunkShare'),
@@ -21,6 +20,9 @@ export function computeReferenceComponents(truth: MocapSwing): Record<ComponentN
     trophyTilt: scoreInput('trophyTiltDeg'),
     reach: scoreInput('reachTorso'),
   };
+  return createRecord(COMPONENT_NAMES, (name) =>
+    name in COMPONENT_WEIGHTS[truth.type] ? scores[name] : NaN,
+  );
 }
 
 function computeWeightedSum(type: SwingType, getValue: (name: ComponentName) => number): number {
@@ -30,12 +32,15 @@ function computeWeightedSum(type: SwingType, getValue: (name: ComponentName) => 
   }, 0);
 }
 
+function collectGradedMatches(results: ClipResult<MocapClip>[]): Match<MocapSwing>[] {
+  return collectMatches(results).filter(({ swing }) => swing.graded);
+}
+
 function computeMeanError(
   results: ClipResult<MocapClip>[],
   computeError: (match: Match<MocapSwing>) => number,
 ): Figure {
-  const gradedMatches = collectMatches(results).filter(({ swing }) => swing.graded);
-  return computeMean(gradedMatches.map((match) => Math.abs(computeError(match))));
+  return computeMean(collectGradedMatches(results).map((match) => Math.abs(computeError(match))));
 }
 
 export function computeKneeError(results: ClipResult<MocapClip>[]): Figure {
@@ -62,15 +67,9 @@ export function computeComponentError(results: ClipResult<MocapClip>[]): Figure 
   });
 }
 
-/** Returns the share of sessions with swings that get a focus item for a component that is a strength in 3D. */
-export function computeWrongFocusShare(results: ClipResult<MocapClip>[]): Figure {
-  const sessions = results.filter(({ clip }) => clip.swings.length > 0);
-  return computeShare(sessions, ({ clip, summary }) => {
-    const references = clip.swings.map(computeReferenceComponents);
-    return summary.coaching.some(
-      ({ kind, component }) =>
-        kind === 'focus' &&
-        computeMedian(references.map((scores) => scores[component])) >= STRENGTH_THRESHOLD,
-    );
-  });
+/** Returns the score of component `name` minus its 3D score for each graded swing, or NaN where either is missing. */
+export function listComponentErrors(results: ClipResult<MocapClip>[], name: ComponentName): number[] {
+  return collectGradedMatches(results).map(
+    ({ label, swing }) => (swing.components[name] ?? NaN) - computeReferenceComponents(label)[name],
+  );
 }

@@ -1,7 +1,9 @@
 import type { PoseTrack } from '@/src/analysis/pose-track';
 import { mirrorTrack, swapLeftRight } from '@/test/fixtures/track-transforms';
 import { evaluateClip, evaluateVariant, type ClipResult } from './clip-result';
+import { computeWeaknessShare, computeWrongFocusShare } from './coaching-errors';
 import { POSE_MODELS, type FootageClip, type MocapClip } from './dataset';
+import { computeElbowError } from './elbow-error';
 import {
   computeArmAccuracy,
   computeCount,
@@ -12,12 +14,7 @@ import {
   computeTypeAccuracy,
 } from './measures';
 import { projectClip } from './projection';
-import {
-  computeComponentError,
-  computeKneeError,
-  computeScoreError,
-  computeWrongFocusShare,
-} from './score-errors';
+import { computeComponentError, computeKneeError, computeScoreError } from './score-errors';
 import { createRow, requireAtLeast, requireAtMost, type Row, type Target } from './table';
 
 const SWAP_DURATION_MS = 100;
@@ -71,6 +68,7 @@ function buildMocapRows(results: ClipResult<MocapClip>[]): Row[] {
     createRow('Motion capture: precision', computePrecision(results), 'share', requireAtLeast(0.97)),
     createRow('Motion capture: recall', computeRecall(results), 'share', requireAtLeast(0.97)),
     createRow('Minimum knee angle error', computeKneeError(results), 'degrees', requireAtMost(9)),
+    createRow('Elbow angle error', computeElbowError(results), 'degrees', requireAtMost(15)),
     createRow('Score error', computeScoreError(results), 'points', requireAtMost(8)),
     createRow('Weighted component error', computeComponentError(results), 'points', requireAtMost(13)),
     createRow(
@@ -78,6 +76,12 @@ function buildMocapRows(results: ClipResult<MocapClip>[]): Row[] {
       computeWrongFocusShare(results),
       'share',
       requireAtMost(0.06),
+    ),
+    createRow(
+      'Weaknesses shown as a strength',
+      computeWeaknessShare(results, 'strength'),
+      'share',
+      requireAtMost(0.25),
     ),
   ];
 }
