@@ -11,6 +11,7 @@ import {
 } from '@/src/analysis/series/vectors';
 import type { Arm } from '@/src/analysis/types';
 import { computeTorsoVectors, type JointSeries } from './joint-series';
+import { splitTracksAtSceneCuts } from './scene-cuts';
 import { computeWristHeights } from './wrist-height';
 
 const LOCAL_TORSO_RADIUS_MS = 1000;
@@ -20,6 +21,7 @@ const LINE_SMOOTHING_RADIUS_MS = 45;
 
 /** The repaired joints, and the series that several stages derive from them. Lengths are in pixels. */
 export interface BodySeries {
+  /** Its `trackIds` also change at each scene cut. */
   timeline: Timeline;
   joints: JointSeries;
   /** From mid-hip to mid-shoulder. */
@@ -43,6 +45,7 @@ export function buildBodySeries(joints: JointSeries, timeline: Timeline): BodySe
     length < MIN_SEGMENT_LENGTH_PX ? NaN : length,
   );
   const medianTorsoLength = computeMedian(torsoLength);
+  const localTorsoLength = computeRunningMedian(torsoLength, timeline, LOCAL_TORSO_RADIUS_MS);
   const smoothAxis = (axis: Series): Series =>
     computeRunningMean(
       computeRunningMedian(axis, timeline, LINE_OUTLIER_RADIUS_MS),
@@ -50,12 +53,12 @@ export function buildBodySeries(joints: JointSeries, timeline: Timeline): BodySe
       LINE_SMOOTHING_RADIUS_MS,
     );
   return {
-    timeline,
+    timeline: splitTracksAtSceneCuts(joints, timeline, localTorsoLength),
     joints,
     torsoVector,
     torsoLength,
     medianTorsoLength,
-    localTorsoLength: computeRunningMedian(torsoLength, timeline, LOCAL_TORSO_RADIUS_MS),
+    localTorsoLength,
     shoulderVector: mapAxes(subtractVectors(joints.rightShoulder, joints.leftShoulder), smoothAxis),
     hipVector: mapAxes(subtractVectors(joints.rightHip, joints.leftHip), smoothAxis),
     wristHeightTorso: computeWristHeights(joints, medianTorsoLength),

@@ -29,3 +29,13 @@ export function computeTorsoVectors(joints: JointSeries): VectorSeries {
     computeMidpoints(joints.leftHip, joints.rightHip),
   );
 }
+
+/** Returns the distance from `start` in frame `startIndex` to `end` in frame `endIndex`. */
+export function computeDistance(
+  start: VectorSeries,
+  startIndex: number,
+  end: VectorSeries,
+  endIndex: number,
+): number {
+  return Math.hypot(end.x[endIndex] - start.x[startIndex], end.y[endIndex] - start.y[startIndex]);
+}

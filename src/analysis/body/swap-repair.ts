@@ -3,7 +3,7 @@ import type { Series } from '@/src/analysis/series/series';
 import { computeMedian } from '@/src/analysis/series/statistics';
 import type { Timeline } from '@/src/analysis/series/timeline';
 import { computeLengths, type VectorSeries } from '@/src/analysis/series/vectors';
-import { computeTorsoVectors, type JointSeries } from './joint-series';
+import { computeDistance, computeTorsoVectors, type JointSeries } from './joint-series';
 
 /** The joints whose labels are exchanged together. No measurement depends on the side of an eye or an ear. */
 const JOINT_GROUPS = [
@@ -44,15 +44,6 @@ export function repairSwappedJoints(joints: JointSeries, { timesMs }: Timeline):
     }
   }
   return swappedJointMask;
-}
-
-function computeDistance(
-  start: VectorSeries,
-  startIndex: number,
-  end: VectorSeries,
-  endIndex: number,
-): number {
-  return Math.hypot(end.x[endIndex] - start.x[startIndex], end.y[endIndex] - start.y[startIndex]);
 }
 
 /**

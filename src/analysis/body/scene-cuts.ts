@@ -1,0 +1,73 @@
+import { createSeries, type Series } from '@/src/analysis/series/series';
+import { computeMedian } from '@/src/analysis/series/statistics';
+import { findFrameRange, type Timeline, type TimeWindow } from '@/src/analysis/series/timeline';
+import { ARMS } from '@/src/analysis/types';
+import { computeDistance, type JointSeries } from './joint-series';
+
+const LIMB_JOINT_NAMES = (['Shoulder', 'Elbow', 'Wrist', 'Hip', 'Knee', 'Ankle'] as const).flatMap((name) =>
+  ARMS.map((side) => `${side}${name}` as const),
+);
+/** Detector jitter or a dropped frame seldom moves the median joint this far. */
+const MIN_CUT_STEP_TORSO = 0.25;
+/** A body has inertia, so its speed in one frame is never this many times its speed in the adjacent frames. */
+const MIN_CUT_SPEED_RATIO = 2.5;
+/** Spans several frames, because a video with repeated frames alternates between no motion and double motion. */
+const ADJACENT_WINDOW: TimeWindow = { startMs: -100, endMs: 100 };
+
+/** The motion of the median limb joint since the previous frame that has one, or 0 where it is unknown. */
+interface BodyMotion {
+  stepsTorso: Series;
+  speedsTorsoPerMs: Series;
+}
+
+function computeBodyMotion(joints: JointSeries, { timesMs }: Timeline, torsoLength: Series): BodyMotion {
+  const limbJoints = LIMB_JOINT_NAMES.map((name) => joints[name]);
+  const stepsTorso = new Float32Array(timesMs.length);
+  const speedsTorsoPerMs = new Float32Array(timesMs.length);
+  let previousIndex = -1;
+  let lastTorsoLength = NaN;
+  for (let index = 0; index < timesMs.length; index++) {
+    if (limbJoints.every(({ x }) => Number.isNaN(x[index]))) continue;
+    lastTorsoLength = torsoLength[index] || lastTorsoLength;
+    if (previousIndex >= 0) {
+      const stepsPx = createSeries(limbJoints.length, (jointIndex) =>
+        computeDistance(limbJoints[jointIndex], previousIndex, limbJoints[jointIndex], index),
+      );
+      stepsTorso[index] = computeMedian(stepsPx) / lastTorsoLength || 0;
+      speedsTorsoPerMs[index] = stepsTorso[index] / (timesMs[index] - timesMs[previousIndex]);
+    }
+    previousIndex = index;
+  }
+  return { stepsTorso, speedsTorsoPerMs };
+}
+
+function isSceneCut(
+  { stepsTorso, speedsTorsoPerMs }: BodyMotion,
+  timeline: Timeline,
+  index: number,
+): boolean {
+  if (stepsTorso[index] < MIN_CUT_STEP_TORSO) return false;
+  const { startIndex, endIndex } = findFrameRange(timeline, index, ADJACENT_WINDOW);
+  const maxAdjacentSpeed = speedsTorsoPerMs[index] / MIN_CUT_SPEED_RATIO;
+  return speedsTorsoPerMs
+    .subarray(startIndex, endIndex)
+    .every((speed, offset) => startIndex + offset === index || speed <= maxAdjacentSpeed);
+}
+
+/**
+ * Returns `timeline` with a new track wherever most joints jump at once: at a scene cut, or where the detector
+ * replaces a wrong pose. The tracker misses these when the boxes overlap.
+ */
+export function splitTracksAtSceneCuts(
+  joints: JointSeries,
+  timeline: Timeline,
+  torsoLength: Series,
+): Timeline {
+  const motion = computeBodyMotion(joints, timeline, torsoLength);
+  let cutCount = 0;
+  const trackIds = timeline.trackIds.map((trackId, index) => {
+    if (isSceneCut(motion, timeline, index)) cutCount++;
+    return trackId + cutCount;
+  });
+  return { ...timeline, trackIds };
+}
