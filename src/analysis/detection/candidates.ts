@@ -1,4 +1,12 @@
-import { mapFrameRange, mergeMaxima, type FrameRange } from '@/src/analysis/series/series';
+import type { BodySeries } from '@/src/analysis/body/body-series';
+import { computeDistance } from '@/src/analysis/body/joint-series';
+import {
+  findMaximum,
+  findMinimum,
+  mapFrameRange,
+  mergeMaxima,
+  type FrameRange,
+} from '@/src/analysis/series/series';
 import { computeMaximum } from '@/src/analysis/series/statistics';
 import { findFrameRange, type Timeline, type TimeWindow } from '@/src/analysis/series/timeline';
 import { computeExtent, type VectorSeries } from '@/src/analysis/series/vectors';
@@ -6,12 +14,23 @@ import type { Arm } from '@/src/analysis/types';
 import type { WristMotion } from './wrist-motion';
 
 /** The hands of a walking or waiting player stay below this speed. */
-export const MIN_SWING_SPEED_TORSO_PER_SEC = 4;
+const MIN_SWING_SPEED_TORSO_PER_SEC = 4;
 /** Bouncing or tapping a ball moves the wrist less than this. */
 const MIN_WRIST_TRAVEL_TORSO = 1.3;
 const TRAVEL_WINDOW: TimeWindow = { startMs: -400, endMs: 400 };
-/** A swing takes several frames. A scene cut or a detector error moves the wrist in one. */
+/** A swing takes several frames. A detector error moves the wrist in one. */
 const MAX_SINGLE_FRAME_TRAVEL_SHARE = 0.8;
+/**
+ * The camera sees only part of a stroke that passes behind the body or along the camera's axis. During a fast
+ * shoulder turn, this share of the minimum speed and travel is enough.
+ */
+const MIN_VISIBLE_SHARE = 0.75;
+/** The change of the shoulder line's apparent width within `TURN_WINDOW` that makes a turn fast. */
+const MIN_TURN_TORSO = 0.5;
+const TURN_WINDOW: TimeWindow = { startMs: -300, endMs: 200 };
+const SWAP_WINDOW: TimeWindow = { startMs: -100, endMs: 100 };
+/** In a swap, each wrist ends within this share of the wrists' separation from where the other one started. */
+const MAX_SWAP_OFFSET_SHARE = 0.25;
 
 /** A peak of wrist speed that is fast and long enough to be part of a swing. */
 export interface Candidate {
@@ -20,37 +39,78 @@ export interface Candidate {
   trackId: number;
   fasterArm: Arm;
   speedTorsoPerSec: number;
+  /** True for a slow peak just after the wrist reappears, which is the follow-through of an unseen stroke. */
+  isHidden: boolean;
 }
 
-function isSwingPath(position: VectorSeries, range: FrameRange): boolean {
+/** Returns the frames within `window` of `peakIndex` that have its `trackId`. */
+function findTrackRange(timeline: Timeline, peakIndex: number, window: TimeWindow): FrameRange {
+  const { trackIds } = timeline;
+  const { startIndex, endIndex } = findFrameRange(timeline, peakIndex, window);
+  return {
+    startIndex: trackIds.indexOf(trackIds[peakIndex], startIndex),
+    endIndex: trackIds.lastIndexOf(trackIds[peakIndex], endIndex - 1) + 1,
+  };
+}
+
+function isTurningFast(
+  { shoulderVector, localTorsoLength, timeline }: BodySeries,
+  peakIndex: number,
+): boolean {
+  const range = findTrackRange(timeline, peakIndex, TURN_WINDOW);
+  const turnPx = findMaximum(shoulderVector.x, range).value - findMinimum(shoulderVector.x, range).value;
+  return turnPx >= MIN_TURN_TORSO * localTorsoLength[peakIndex];
+}
+
+function isSwingPath(position: VectorSeries, range: FrameRange, minTravelTorso: number): boolean {
   const { x, y } = position;
   const travelTorso = computeExtent(position, range);
-  const stepsTorso = mapFrameRange(range, (index) =>
+  const stepsTorso = mapFrameRange({ ...range, startIndex: range.startIndex + 1 }, (index) =>
     Math.hypot(x[index] - x[index - 1], y[index] - y[index - 1]),
   );
   return (
-    travelTorso >= MIN_WRIST_TRAVEL_TORSO &&
-    computeMaximum(stepsTorso) <= MAX_SINGLE_FRAME_TRAVEL_SHARE * travelTorso
+    travelTorso >= minTravelTorso && computeMaximum(stepsTorso) <= MAX_SINGLE_FRAME_TRAVEL_SHARE * travelTorso
   );
 }
 
-export function findCandidates(motion: WristMotion, timeline: Timeline): Candidate[] {
+/** A left/right swap that is gradual or long escapes repair. Unlike a stroke, it exchanges the wrists' positions. */
+function isWristSwap({ left, right }: WristMotion, { startIndex, endIndex }: FrameRange): boolean {
+  const lastIndex = endIndex - 1;
+  const maxOffset =
+    MAX_SWAP_OFFSET_SHARE * computeDistance(left.position, startIndex, right.position, startIndex);
+  return (
+    computeDistance(left.position, startIndex, right.position, lastIndex) < maxOffset &&
+    computeDistance(right.position, startIndex, left.position, lastIndex) < maxOffset
+  );
+}
+
+export function findCandidates(body: BodySeries, motion: WristMotion): Candidate[] {
+  const { timeline } = body;
   const speeds = mergeMaxima(motion.left.speed, motion.right.speed);
   const candidates: Candidate[] = [];
   for (let index = 1; index < speeds.length; index++) {
     const speed = speeds[index];
     // Written with negations so that a missing neighbour does not disqualify a peak.
     const isPeak =
-      speed >= MIN_SWING_SPEED_TORSO_PER_SEC && !(speeds[index - 1] >= speed) && !(speeds[index + 1] > speed);
+      speed >= MIN_VISIBLE_SHARE * MIN_SWING_SPEED_TORSO_PER_SEC &&
+      !(speeds[index - 1] >= speed) &&
+      !(speeds[index + 1] > speed);
     if (!isPeak) continue;
+    const requiredShare = isTurningFast(body, index) ? MIN_VISIBLE_SHARE : 1;
+    if (speed < requiredShare * MIN_SWING_SPEED_TORSO_PER_SEC) continue;
     const fasterArm = speed === motion.right.speed[index] ? 'right' : 'left';
-    if (!isSwingPath(motion[fasterArm].position, findFrameRange(timeline, index, TRAVEL_WINDOW))) continue;
+    const { position } = motion[fasterArm];
+    const range = findTrackRange(timeline, index, TRAVEL_WINDOW);
+    if (!isSwingPath(position, range, requiredShare * MIN_WRIST_TRAVEL_TORSO)) continue;
+    if (isWristSwap(motion, findTrackRange(timeline, index, SWAP_WINDOW))) continue;
+    const wasWristMissing = position.x.subarray(range.startIndex, index).some(Number.isNaN);
     candidates.push({
       peakIndex: index,
       peakMs: timeline.timesMs[index],
       trackId: timeline.trackIds[index],
       fasterArm,
       speedTorsoPerSec: speed,
+      isHidden: wasWristMissing && speed < MIN_SWING_SPEED_TORSO_PER_SEC,
     });
   }
   return candidates;

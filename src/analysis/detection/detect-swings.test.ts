@@ -8,14 +8,18 @@ function computeDisplacement(timeMs, { peakMs, distancePx = 200, durationMs = 30
   return (distancePx * (1 + Math.sin(Math.PI * clamp((timeMs - peakMs) / durationMs, -0.5, 0.5)))) / 2;
 }
 
+function detectFigureSwings(getPose, handedHint = 'auto') {
+  const body = createFigureBody(getPose, { durationMs: 4000 });
+  return detectSwings(body, computeWristMotion(body), handedHint);
+}
+
 /** Detects swings in horizontal movements of the right wrist. The torso is 100 px and the head is at y = 360. */
 function detectMovements(movements, { wristY = 450, handedHint = 'auto', isVisible = (_) => true } = {}) {
   const getPose = (timeMs) => {
     const x = movements.reduce((sum, movement) => sum + computeDisplacement(timeMs, movement), 600);
     return { rightWrist: isVisible(timeMs) ? [x, wristY] : null };
   };
-  const body = createFigureBody(getPose, { durationMs: 4000 });
-  return detectSwings(body, computeWristMotion(body), handedHint);
+  return detectFigureSwings(getPose, handedHint);
 }
 
 test('a swing peaks where the wrist is fastest', () => {
@@ -61,11 +65,61 @@ test('a toss that is faster than its serve is merged into the serve', () => {
       rightWrist: [540, 500 - serveRisePx + serveDropPx],
     };
   };
-  const body = createFigureBody(getPose, { durationMs: 4000 });
 
-  expect(detectSwings(body, computeWristMotion(body), 'auto')).toMatchObject([
-    { peakMs: 2300, type: 'serve', hittingArm: 'right' },
-  ]);
+  expect(detectFigureSwings(getPose)).toMatchObject([{ peakMs: 2300, type: 'serve', hittingArm: 'right' }]);
+});
+
+test('a racket arm that rises fast during a long toss is merged into the serve', () => {
+  const getPose = (timeMs) => {
+    const tossDropPx = computeDisplacement(timeMs, { peakMs: 2100, distancePx: 220, durationMs: 1000 });
+    const serveRisePx = computeDisplacement(timeMs, { peakMs: 1000, distancePx: 220, durationMs: 250 });
+    const serveDropPx = computeDisplacement(timeMs, { peakMs: 2500, distancePx: 220, durationMs: 350 });
+    return { leftWrist: [460, 280 + tossDropPx], rightWrist: [540, 500 - serveRisePx + serveDropPx] };
+  };
+
+  expect(detectFigureSwings(getPose)).toMatchObject([{ peakMs: 2500, type: 'serve' }]);
+});
+
+test('wrists whose labels exchange over 100 ms make no swing', () => {
+  const getPose = (timeMs) => {
+    const offsetPx = computeDisplacement(timeMs, { peakMs: 2000, durationMs: 100 });
+    return { leftWrist: [400 + offsetPx, 450], rightWrist: [600 - offsetPx, 450] };
+  };
+
+  expect(detectFigureSwings(getPose)).toEqual([]);
+});
+
+describe('a foreshortened movement of 1.2 torsos at 3.6 torsos per second', () => {
+  const movement = { peakMs: 2000, distancePx: 120, durationMs: 500 };
+
+  function getTurningPose(timeMs) {
+    const halfWidthPx = computeDisplacement(timeMs, { peakMs: 1950, distancePx: 35 });
+    return {
+      leftShoulder: [500 - halfWidthPx, 400],
+      rightShoulder: [500 + halfWidthPx, 400],
+      leftWrist: [400 - computeDisplacement(timeMs, movement), 450],
+    };
+  }
+
+  function getHiddenPose(timeMs) {
+    return { ...getTurningPose(timeMs), ...(timeMs < 1750 && { leftWrist: null }) };
+  }
+
+  test('is no swing without a shoulder turn', () => {
+    expect(detectMovements([movement])).toEqual([]);
+  });
+
+  test('is a swing during a fast shoulder turn', () => {
+    expect(detectFigureSwings(getTurningPose)).toMatchObject([{ peakMs: 2000, racketArms: ['left'] }]);
+  });
+
+  test('has no arm to measure when the wrist was hidden before it', () => {
+    expect(detectFigureSwings(getHiddenPose)).toMatchObject([{ peakMs: 2000, racketArms: [] }]);
+  });
+
+  test('does not vote for an arm when the wrist was hidden before it', () => {
+    expect(detectFigureSwings(getHiddenPose)).toMatchObject([{ hittingArm: 'right' }]);
+  });
 });
 
 test('a fast backswing is merged into its stroke', () => {

@@ -4,6 +4,7 @@ import { findCandidates } from './candidates';
 import { collectArmEvidence, inferHittingArm } from './hitting-arm';
 import { mergeCandidates } from './merge-candidates';
 import { findNearbyStrokes, removeIncidentalMovements } from './nearby-strokes';
+import { removeRampMovements } from './speed-ramp';
 import type { WristMotion } from './wrist-motion';
 
 export interface DetectedSwing {
@@ -12,23 +13,28 @@ export interface DetectedSwing {
   peakMs: number;
   type: SwingType;
   hittingArm: Arm;
-  /** The arms that hold the racket: `hittingArm`, or both in a two-handed swing. */
+  /**
+   * The arms that hold the racket: `hittingArm`, or both in a two-handed swing.
+   * Empty when the body hid the forward swing, which leaves the swing ungraded.
+   */
   racketArms: readonly Arm[];
 }
 
 /** Returns the session's swings in ascending time. */
 export function detectSwings(body: BodySeries, motion: WristMotion, handedHint: HandedHint): DetectedSwing[] {
-  const movements = mergeCandidates(findCandidates(motion, body.timeline), body, motion);
-  const strokes = removeIncidentalMovements(movements).map((stroke) => ({
+  const movements = mergeCandidates(findCandidates(body, motion), body, motion);
+  const uniformSpeedMovements = removeRampMovements(movements, motion, body.timeline);
+  const strokes = removeIncidentalMovements(uniformSpeedMovements).map((stroke) => ({
     ...stroke,
     ...collectArmEvidence(stroke, body, motion),
   }));
 
   return strokes.map((stroke) => {
-    const { peakIndex, peakMs, servingArm, isTwoHanded } = stroke;
+    const { peakIndex, peakMs, servingArm, isTwoHanded, isHidden } = stroke;
     const hittingArm =
       handedHint === 'auto' ? inferHittingArm(stroke, findNearbyStrokes(strokes, stroke)) : handedHint;
     const type = servingArm ? 'serve' : 'groundstroke';
-    return { peakIndex, peakMs, type, hittingArm, racketArms: isTwoHanded ? ARMS : [hittingArm] };
+    const racketArms = isTwoHanded ? ARMS : [hittingArm];
+    return { peakIndex, peakMs, type, hittingArm, racketArms: isHidden ? [] : racketArms };
   });
 }

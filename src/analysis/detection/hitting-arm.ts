@@ -53,6 +53,7 @@ function computeBackhandVote(
 
 export function collectArmEvidence(stroke: Stroke, body: BodySeries, motion: WristMotion): ArmEvidence {
   if (stroke.servingArm) return { armVote: stroke.servingArm === 'right' ? 1 : -1, isTwoHanded: false };
+  if (stroke.isHidden) return { armVote: 0, isTwoHanded: false };
 
   const speedVote = computeSpeedVote(motion, body.timeline, stroke.peakIndex);
   const isTwoHanded =

@@ -1,63 +1,101 @@
 import { computeRunningMedian } from '@/src/analysis/series/filters';
 import type { FrameRange, Series } from '@/src/analysis/series/series';
-import { computeMaximum, computeQuantile } from '@/src/analysis/series/statistics';
+import { computeMaximum, computeMedian, computeQuantile } from '@/src/analysis/series/statistics';
 import type { Timeline } from '@/src/analysis/series/timeline';
 import { computeExtent, mapAxes, type VectorSeries } from '@/src/analysis/series/vectors';
 import { computeSpeeds } from '@/src/analysis/series/velocity';
 import { ARMS } from '@/src/analysis/types';
-import { MIN_SWING_SPEED_TORSO_PER_SEC } from './candidates';
+import { findSlowedRange } from './speed-ramp';
 import type { WristMotion } from './wrist-motion';
 
 /** A detector error persists for more frames in slow motion, so this running median is longer than detection's. */
 const OUTLIER_RADIUS_MS = 150;
+/** A stroke that is slowed 4 times does not fit in a shorter range. */
+const MIN_SLOWED_DURATION_MS = 3000;
 /** Sections vote separately, because the detector errors of a long clip accumulate in its extremes. */
 const MAX_SECTION_DURATION_MS = 20_000;
 const TOP_SPEED_QUANTILE = 0.99;
-/** In real time, a wrist at its top speed crosses its whole path at least this often. */
-const MIN_REAL_TIME_EXTENTS_PER_SEC = 1.5;
 /** A whole swing spans more than this, and the hands of a waiting player span less. */
 const MIN_SWING_EXTENT_TORSO = 1.7;
+/** In slow motion, a wrist at its top speed crosses its whole path at most this often. */
+const MAX_SLOW_EXTENTS_PER_SEC = 2;
+/** A cycle of 3.4 s. Even a gentle stroke leaves the ready position and returns to it sooner. */
+const MAX_SLOW_FREQUENCY_RAD_PER_SEC = 1.85;
+/** Below this share of their top speed the wrists are at rest, which looks the same at every video speed. */
+const MIN_MOVING_SPEED_SHARE = 0.07;
 
 interface WristPath {
   position: VectorSeries;
   speed: Series;
 }
 
-/** Each value is the larger one of the two wrists. */
-interface SectionMotion {
-  extentTorso: number;
-  topSpeedTorsoPerSec: number;
-}
-
-/** Splits the clip into sections of equal frame count. */
-function splitIntoSections({ timesMs }: Timeline): FrameRange[] {
-  const frameCount = timesMs.length;
-  if (frameCount === 0) return [];
-  const sectionCount = Math.ceil((timesMs[frameCount - 1] - timesMs[0]) / MAX_SECTION_DURATION_MS);
+/** Splits `range` into sections of equal frame count. */
+function splitIntoSections({ startIndex, endIndex }: FrameRange, durationMs: number): FrameRange[] {
+  const frameCount = endIndex - startIndex;
+  const sectionCount = Math.ceil(durationMs / MAX_SECTION_DURATION_MS);
   return Array.from({ length: sectionCount }, (_, index) => ({
-    startIndex: Math.floor((index * frameCount) / sectionCount),
-    endIndex: Math.floor(((index + 1) * frameCount) / sectionCount),
+    startIndex: startIndex + Math.floor((index * frameCount) / sectionCount),
+    endIndex: startIndex + Math.floor(((index + 1) * frameCount) / sectionCount),
   }));
 }
 
-function measureSection(paths: WristPath[], range: FrameRange): SectionMotion {
-  const topSpeeds = paths.map(({ speed }) =>
-    computeQuantile(speed.subarray(range.startIndex, range.endIndex), TOP_SPEED_QUANTILE),
-  );
-  return {
-    extentTorso: computeMaximum(paths.map(({ position }) => computeExtent(position, range))),
-    topSpeedTorsoPerSec: computeMaximum(topSpeeds),
-  };
+function computeLargestExtent(paths: WristPath[], range: FrameRange): number {
+  return computeMaximum(paths.map(({ position }) => computeExtent(position, range)));
 }
 
-function isSlowSection({ extentTorso, topSpeedTorsoPerSec }: SectionMotion): boolean {
-  return (
-    topSpeedTorsoPerSec < MIN_SWING_SPEED_TORSO_PER_SEC &&
-    topSpeedTorsoPerSec / extentTorso < MIN_REAL_TIME_EXTENTS_PER_SEC
+function computeTopSpeed(paths: WristPath[], { startIndex, endIndex }: FrameRange): number {
+  return computeMaximum(
+    paths.map(({ speed }) => computeQuantile(speed.subarray(startIndex, endIndex), TOP_SPEED_QUANTILE)),
   );
 }
 
-/** Returns true when, in most sections with a swing-sized path, neither wrist moves at the speed of a swing. */
+function findMovingFrames(
+  paths: WristPath[],
+  { startIndex, endIndex }: FrameRange,
+  minSpeed: number,
+): number[] {
+  const frameIndexes: number[] = [];
+  for (let index = startIndex; index < endIndex; index++) {
+    if (paths.some(({ speed }) => speed[index] >= minSpeed)) frameIndexes.push(index);
+  }
+  return frameIndexes;
+}
+
+/** Returns the wrists' mean speed divided by their mean distance from their median positions. */
+function computeAngularFrequency(paths: WristPath[], frameIndexes: number[]): number {
+  let speedSum = 0;
+  let distanceSum = 0;
+  for (const { position, speed } of paths) {
+    const medianX = computeMedian(frameIndexes.map((index) => position.x[index]));
+    const medianY = computeMedian(frameIndexes.map((index) => position.y[index]));
+    for (const index of frameIndexes) {
+      if (Number.isNaN(speed[index])) continue;
+      speedSum += speed[index];
+      distanceSum += Math.hypot(position.x[index] - medianX, position.y[index] - medianY);
+    }
+  }
+  return speedSum / distanceSum;
+}
+
+function isSlowSection(paths: WristPath[], section: FrameRange): boolean {
+  const topSpeed = computeTopSpeed(paths, section);
+  if (topSpeed / computeLargestExtent(paths, section) > MAX_SLOW_EXTENTS_PER_SEC) return false;
+  const movingFrames = findMovingFrames(paths, section, MIN_MOVING_SPEED_SHARE * topSpeed);
+  return computeAngularFrequency(paths, movingFrames) < MAX_SLOW_FREQUENCY_RAD_PER_SEC;
+}
+
+/** Returns true when most sections of `range` that have a swing-sized path are slow. */
+function isSlowRange(paths: WristPath[], { timesMs }: Timeline, range: FrameRange): boolean {
+  if (range.startIndex === range.endIndex) return false;
+  const durationMs = timesMs[range.endIndex - 1] - timesMs[range.startIndex];
+  if (durationMs < MIN_SLOWED_DURATION_MS) return false;
+  const sections = splitIntoSections(range, durationMs).filter(
+    (section) => computeLargestExtent(paths, section) >= MIN_SWING_EXTENT_TORSO,
+  );
+  return sections.filter((section) => isSlowSection(paths, section)).length > sections.length / 2;
+}
+
+/** Returns true when the motion is swing-sized but slow, in the whole clip or between its speed ramps. */
 export function isSlowMotion(motion: WristMotion, timeline: Timeline): boolean {
   const paths = ARMS.map((arm) => {
     const position = mapAxes(motion[arm].position, (axis) =>
@@ -67,8 +105,6 @@ export function isSlowMotion(motion: WristMotion, timeline: Timeline): boolean {
     const speed = computeRunningMedian(computeSpeeds(position, timeline), timeline, OUTLIER_RADIUS_MS);
     return { position, speed };
   });
-  const sections = splitIntoSections(timeline)
-    .map((range) => measureSection(paths, range))
-    .filter(({ extentTorso }) => extentTorso >= MIN_SWING_EXTENT_TORSO);
-  return sections.filter(isSlowSection).length > sections.length / 2;
+  const clipRange = { startIndex: 0, endIndex: timeline.timesMs.length };
+  return [clipRange, findSlowedRange(timeline)].some((range) => isSlowRange(paths, timeline, range));
 }

@@ -1,0 +1,53 @@
+import { analyzeTrack } from '@/src/analysis/analyze-track';
+import { NO_CORRECTIONS } from '@/src/analysis/types';
+import { generatePlayerTrack } from '@/test/fixtures/player-track';
+import { concatenateTracks, downsampleTrack, slowTrack, trimTrack } from '@/test/fixtures/track-timing';
+
+const RAMP_MS = 1000;
+/** The second stroke is in the last `RAMP_MS`. */
+const track = generatePlayerTrack({
+  fps: 120,
+  durationMs: 6500,
+  strokes: [{ peakMs: 3000 }, { peakMs: 6000 }],
+});
+
+/** Slows all but the first and last `RAMP_MS`, as a phone does. */
+function createRampedTrack(factor) {
+  const endRampMs = track.durationMs - RAMP_MS;
+  return [
+    downsampleTrack(trimTrack(track, { endMs: RAMP_MS }), 30),
+    slowTrack(trimTrack(track, { startMs: RAMP_MS, endMs: endRampMs }), factor),
+    downsampleTrack(trimTrack(track, { startMs: endRampMs }), 30),
+  ].reduce(concatenateTracks);
+}
+
+function analyzeWithFactor(slowedTrack, slowMotionFactor) {
+  return analyzeTrack(slowedTrack, { corrections: { ...NO_CORRECTIONS, slowMotionFactor } });
+}
+
+describe.each([4, 8])('a clip slowed %i times between real-time ends', (factor) => {
+  test('is suspected and has no score', () => {
+    expect(analyzeTrack(createRampedTrack(factor)).summary).toMatchObject({
+      slowMotionSuspected: true,
+      medianScore: null,
+    });
+  });
+
+  test('lists only the slowed stroke once the factor is stated', () => {
+    const slowedPeakMs = RAMP_MS + factor * (3000 - RAMP_MS);
+
+    expect(analyzeWithFactor(createRampedTrack(factor), factor).swings).toMatchObject([
+      { peakMs: expect.closeTo(slowedPeakMs, -3), graded: true },
+    ]);
+  });
+});
+
+test('a clip without a ramp keeps a much faster stroke at its end', () => {
+  const strokes = [
+    { peakMs: 3000, speed: 8 },
+    { peakMs: 6000, speed: 16 },
+  ];
+  const slowedTrack = slowTrack(generatePlayerTrack({ fps: 120, durationMs: 6500, strokes }), 4);
+
+  expect(analyzeWithFactor(slowedTrack, 4).swings).toHaveLength(2);
+});
