@@ -15,7 +15,7 @@ import { createSwingRecord } from './swing-record';
 import type { Corrections, HandedHint, SessionSummary, Swing } from './types';
 
 /** Increment on every change that alters a result. The app re-grades sessions that have a lower version. */
-export const SCORING_VERSION = 2;
+export const SCORING_VERSION = 1;
 
 export interface AnalysisOptions {
   sessionId: string;

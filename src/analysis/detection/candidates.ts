@@ -8,7 +8,7 @@ import {
   type FrameRange,
 } from '@/src/analysis/series/series';
 import { computeMaximum } from '@/src/analysis/series/statistics';
-import { findFrameRange, type Timeline, type TimeWindow } from '@/src/analysis/series/timeline';
+import { findFrameRange, type TimeWindow } from '@/src/analysis/series/timeline';
 import { computeExtent, type VectorSeries } from '@/src/analysis/series/vectors';
 import type { Arm } from '@/src/analysis/types';
 import type { WristMotion } from './wrist-motion';
@@ -43,21 +43,11 @@ export interface Candidate {
   isHidden: boolean;
 }
 
-/** Returns the frames within `window` of `peakIndex` that have its `trackId`. */
-function findTrackRange(timeline: Timeline, peakIndex: number, window: TimeWindow): FrameRange {
-  const { trackIds } = timeline;
-  const { startIndex, endIndex } = findFrameRange(timeline, peakIndex, window);
-  return {
-    startIndex: trackIds.indexOf(trackIds[peakIndex], startIndex),
-    endIndex: trackIds.lastIndexOf(trackIds[peakIndex], endIndex - 1) + 1,
-  };
-}
-
 function isTurningFast(
   { shoulderVector, localTorsoLength, timeline }: BodySeries,
   peakIndex: number,
 ): boolean {
-  const range = findTrackRange(timeline, peakIndex, TURN_WINDOW);
+  const range = findFrameRange(timeline, peakIndex, TURN_WINDOW);
   const turnPx = findMaximum(shoulderVector.x, range).value - findMinimum(shoulderVector.x, range).value;
   return turnPx >= MIN_TURN_TORSO * localTorsoLength[peakIndex];
 }
@@ -100,9 +90,9 @@ export function findCandidates(body: BodySeries, motion: WristMotion): Candidate
     if (speed < requiredShare * MIN_SWING_SPEED_TORSO_PER_SEC) continue;
     const fasterArm = speed === motion.right.speed[index] ? 'right' : 'left';
     const { position } = motion[fasterArm];
-    const range = findTrackRange(timeline, index, TRAVEL_WINDOW);
+    const range = findFrameRange(timeline, index, TRAVEL_WINDOW);
     if (!isSwingPath(position, range, requiredShare * MIN_WRIST_TRAVEL_TORSO)) continue;
-    if (isWristSwap(motion, findTrackRange(timeline, index, SWAP_WINDOW))) continue;
+    if (isWristSwap(motion, findFrameRange(timeline, index, SWAP_WINDOW))) continue;
     const wasWristMissing = position.x.subarray(range.startIndex, index).some(Number.isNaN);
     candidates.push({
       peakIndex: index,

@@ -42,3 +42,12 @@ test('the part of the window after the end of the clip counts as untracked', () 
 
   expect(measureTrackingCoverage(swing, body).trackedFraction).toBeCloseTo(800 / 1200);
 });
+
+test('the part of the window after a scene cut counts as untracked', () => {
+  const body = createFigureBody(() => ({}));
+  const trackIds = body.timeline.timesMs.map((timeMs) => (timeMs > 1100 ? 1 : 0));
+
+  const coverage = measureTrackingCoverage(swing, { ...body, timeline: { ...body.timeline, trackIds } });
+
+  expect(coverage.trackedFraction).toBeCloseTo(800 / 1200);
+});

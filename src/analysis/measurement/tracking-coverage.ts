@@ -2,6 +2,7 @@ import type { BodySeries } from '@/src/analysis/body/body-series';
 import type { DetectedSwing } from '@/src/analysis/detection/detect-swings';
 import type { JointName } from '@/src/analysis/joints';
 import { createRecord } from '@/src/analysis/records';
+import type { FrameRange } from '@/src/analysis/series/series';
 import { findFrameRange, type Timeline, type TimeWindow } from '@/src/analysis/series/timeline';
 import { SWING_WINDOW } from '@/src/analysis/swing-window';
 import { BODY_PARTS, type BodyPart } from '@/src/analysis/types';
@@ -32,20 +33,25 @@ function getScoringJoints({ racketArms }: DetectedSwing): Record<BodyPart, Joint
   };
 }
 
-/** Returns the share of the window around `peakMs` that lies inside the clip. */
-function computeRecordedFraction({ timesMs }: Timeline, peakMs: number): number {
-  const startMs = Math.max(SWING_WINDOW.startMs, timesMs[0] - peakMs);
-  const endMs = Math.min(SWING_WINDOW.endMs, timesMs[timesMs.length - 1] - peakMs);
+/** Returns the share of the window that lies inside the swing's track. */
+function computeRecordedFraction(
+  { timesMs, trackIds }: Timeline,
+  { peakIndex, peakMs }: DetectedSwing,
+  { startIndex, endIndex }: FrameRange,
+): number {
+  const trackId = trackIds[peakIndex];
+  const startMs = trackIds[startIndex - 1] === trackId ? SWING_WINDOW.startMs : timesMs[startIndex] - peakMs;
+  const endMs = trackIds[endIndex] === trackId ? SWING_WINDOW.endMs : timesMs[endIndex - 1] - peakMs;
   return (endMs - startMs) / (SWING_WINDOW.endMs - SWING_WINDOW.startMs);
 }
 
-/** The part of a window that the clip's start or end cuts off counts as untracked. */
+/** The part of a window beyond a scene cut or an end of the clip counts as untracked. */
 export function measureTrackingCoverage(
   swing: DetectedSwing,
   { joints, timeline }: BodySeries,
 ): TrackingCoverage {
   const { startIndex, endIndex } = findFrameRange(timeline, swing.peakIndex, SWING_WINDOW);
-  const recordedFraction = computeRecordedFraction(timeline, swing.peakMs);
+  const recordedFraction = computeRecordedFraction(timeline, swing, { startIndex, endIndex });
   const wristRange = findFrameRange(timeline, swing.peakIndex, WRIST_WINDOW);
   const scoringJoints = getScoringJoints(swing);
 

@@ -22,18 +22,19 @@ export function readTimeline(samples: JointSamples, slowMotionFactor: number): T
   };
 }
 
-/** Returns the frames within `window` of the frame at `referenceIndex`. */
+/** Returns the frames within `window` of the frame at `referenceIndex` that belong to the same track. */
 export function findFrameRange(
-  { timesMs }: Timeline,
+  { timesMs, trackIds }: Timeline,
   referenceIndex: number,
   window: TimeWindow,
 ): FrameRange {
   const startMs = timesMs[referenceIndex] + window.startMs;
   const endMs = timesMs[referenceIndex] + window.endMs;
+  const trackId = trackIds[referenceIndex];
   let startIndex = referenceIndex;
-  while (startIndex > 0 && timesMs[startIndex - 1] >= startMs) startIndex--;
-  while (startIndex < timesMs.length && timesMs[startIndex] < startMs) startIndex++;
+  while (trackIds[startIndex - 1] === trackId && timesMs[startIndex - 1] >= startMs) startIndex--;
+  while (trackIds[startIndex] === trackId && timesMs[startIndex] < startMs) startIndex++;
   let endIndex = startIndex;
-  while (endIndex < timesMs.length && timesMs[endIndex] <= endMs) endIndex++;
+  while (trackIds[endIndex] === trackId && timesMs[endIndex] <= endMs) endIndex++;
   return { startIndex, endIndex };
 }
