@@ -1,4 +1,5 @@
 import type { Services } from '@/src/services/services';
+import { createFakeAppLifecycle } from '@/test/fakes/fake-app-lifecycle';
 import { createFakeOverlayRenderer } from '@/test/fakes/fake-overlay-renderer';
 import { createFakePhotoLibrary } from '@/test/fakes/fake-photo-library';
 import { createFakeScreenOrientation } from '@/test/fakes/fake-screen-orientation';
@@ -15,6 +16,7 @@ import { fileStorage } from './storage/file-storage';
 import { keyValueStorage } from './storage/key-value-storage';
 
 export const devServices: Services = {
+  appLifecycle: createFakeAppLifecycle(),
   camera,
   fileStorage,
   frameSource,

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { StrokeMedia } from '@/modules/stroke-media';
 import type { Services } from '@/src/services/services';
 
+import { appLifecycle } from './app-lifecycle';
 import { createCamera } from './camera';
 import { createFileStorage } from './file-storage';
 import { createFrameSource } from './frame-source';
@@ -17,6 +18,7 @@ import { thumbnailGenerator } from './thumbnail-generator';
 import { videoPicker } from './video-picker';
 
 export const platformServices: Services = {
+  appLifecycle,
   camera: createCamera(StrokeMedia),
   fileStorage: createFileStorage(StrokeMedia),
   frameSource: createFrameSource(StrokeMedia),

@@ -1,3 +1,4 @@
+import type { AppLifecycle } from './app-lifecycle';
 import type { Camera } from './camera';
 import type { FileStorage } from './file-storage';
 import type { FrameSource } from './frame-source';
@@ -13,6 +14,7 @@ import type { VideoPicker } from './video-picker';
 
 /** Every device capability that the app uses. An entry point passes one implementation to `AppRoot`. */
 export interface Services {
+  appLifecycle: AppLifecycle;
   camera: Camera;
   fileStorage: FileStorage;
   frameSource: FrameSource;

@@ -1,6 +1,9 @@
+import { throwIfAborted } from '@/src/services/service-error';
 import type { Session } from '@/src/storage/session-schema';
+import { SessionNotFoundError } from '@/src/storage/storage-errors';
 
-import { extractSamples, type ExtractionOptions } from './extract-samples';
+import type { ExtractionOptions } from './append-remaining-frames';
+import { extractSamples } from './extract-samples';
 import { getFailureCause, type FailureCause } from './failure-cause';
 import { gradeSession } from './grade-session';
 import type { WorkflowContext } from './workflow-context';
@@ -8,7 +11,9 @@ import type { WorkflowContext } from './workflow-context';
 export type AnalysisOutcome =
   | { status: 'completed'; session: Session }
   | { status: 'failed'; session: Session; cause: FailureCause }
-  | { status: 'aborted' };
+  | { status: 'aborted' }
+  /** The session was deleted before or during the analysis. */
+  | { status: 'deleted' };
 
 /** Starts, resumes or retries the analysis of a stored session. Never rejects, and never deletes the video. */
 export async function analyzeSession(
@@ -16,17 +21,29 @@ export async function analyzeSession(
   session: Session,
   options: ExtractionOptions,
 ): Promise<AnalysisOutcome> {
-  const { repository } = context;
   try {
-    if (session.status !== 'analyzing') await repository.updateSession(session.id, { status: 'analyzing' });
+    throwIfAborted(options.signal);
+    // Unconditional: the write queues behind a pending deletion and then rejects, before any file is created.
+    await context.repository.updateSession(session.id, { status: 'analyzing' });
     const samples = await extractSamples(context, session, options);
     return { status: 'completed', session: await gradeSession(context, session, samples, options.signal) };
   } catch (error) {
     if (options.signal.aborted) return { status: 'aborted' };
-    // If this write also fails, the record stays "analyzing", which the next launch offers to resume.
-    const failedSession = await repository
-      .updateSession(session.id, { status: 'failed' })
-      .catch(() => session);
-    return { status: 'failed', session: failedSession, cause: getFailureCause(error) };
+    return storeFailure(context, session, getFailureCause(error));
+  }
+}
+
+async function storeFailure(
+  { repository }: WorkflowContext,
+  session: Session,
+  cause: FailureCause,
+): Promise<AnalysisOutcome> {
+  try {
+    const failedSession = await repository.updateSession(session.id, { status: 'failed' });
+    return { status: 'failed', session: failedSession, cause };
+  } catch (error) {
+    if (error instanceof SessionNotFoundError) return { status: 'deleted' };
+    // The record keeps its previous status, in which Home also offers to continue the analysis.
+    return { status: 'failed', session, cause };
   }
 }

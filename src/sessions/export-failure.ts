@@ -1,7 +1,7 @@
 import { hasErrorCode } from '@/src/services/service-error';
 import { CorruptDataError, NewerFormatError } from '@/src/storage/storage-errors';
 
-type ExportErrorCode = 'video-missing' | 'permission-denied';
+type ExportErrorCode = 'video-missing' | 'video-speed-needed' | 'permission-denied';
 
 /** A precondition of the export does not hold. */
 export class ExportError extends Error {

@@ -25,6 +25,7 @@ export async function exportSession(
   { signal, onProgress, onRenderEnd, onSaveStart }: ExportOptions,
 ): Promise<void> {
   const { fileStorage, overlayRenderer, photoLibrary, repository } = context;
+  assertVideoSpeedKnown(session);
   await assertVideoExists(fileStorage, session);
   await assertFreeSpace(fileStorage, session);
   const [samples, swings] = await Promise.all([
@@ -50,6 +51,12 @@ export async function exportSession(
     // A failed deletion must not replace the outcome. The next launch deletes every temporary file.
     await fileStorage.deleteTemporaryFile(outputUri).catch(() => {});
   }
+}
+
+/** The swings and speeds in the readout are wrong until the player has chosen the video's speed. */
+function assertVideoSpeedKnown({ id, slowMotionSuspected }: Session): void {
+  if (!slowMotionSuspected) return;
+  throw new ExportError('video-speed-needed', `slowMotionSuspected=true for sessionId=${id}`);
 }
 
 async function assertVideoExists(fileStorage: FileStorage, { videoPath }: Session): Promise<void> {

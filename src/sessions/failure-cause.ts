@@ -1,6 +1,6 @@
 import { ServiceError, type ServiceErrorCode } from '@/src/services/service-error';
 
-export type ClipErrorCode = 'too-short' | 'too-long' | 'no-person';
+export type ClipErrorCode = 'too-short' | 'too-long' | 'no-person' | 'video-truncated';
 
 /** The video is readable, but cannot be analysed. */
 export class ClipError extends Error {

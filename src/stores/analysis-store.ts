@@ -1,31 +1,26 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { PickedVideo } from '@/src/services/video-picker';
-import { estimateProgress, type AnalysisProgress } from '@/src/sessions/analysis-progress';
-import { analyzeSession } from '@/src/sessions/analyze-session';
-import { createSession } from '@/src/sessions/create-session';
 import { getFailureCause } from '@/src/sessions/failure-cause';
-import { createDefaultSessionName } from '@/src/sessions/session-name';
 import type { WorkflowContext } from '@/src/sessions/workflow-context';
-import type { Session, SessionSource } from '@/src/storage/session-schema';
+import type { Session } from '@/src/storage/session-schema';
 
 import { isJobActive, type AnalysisJob } from './analysis-job';
-import type { LibraryStore } from './library-store';
+import { createAnalysisTasks } from './analysis-tasks';
+import type { LibraryState, LibraryStore } from './library-store';
 import type { SettingsStore } from './settings-store';
-import { throttleProgress } from './throttle-progress';
 
-/** One job runs at a time: `importVideo` and `retryAnalysis` do nothing while another is active. */
+/** One job runs at a time: while it is active, only `analyzeRecording` starts another. */
 export interface AnalysisState {
   job: AnalysisJob;
-  /** Opens the picker. Resolves to true as soon as there is a job to show, which continues in the background. */
+  /** Opens the picker. Resolves to true as soon as there is a job to show, which continues asynchronously. */
   importVideo(): Promise<boolean>;
-  /**
-   * Stores a recording at once, and analyses it after `foreground` resolves, because iOS does not decode video in
-   * the background. It interrupts an active job, whose session stays resumable.
-   */
-  analyzeRecording(video: PickedVideo, foreground: Promise<void>): void;
+  /** Stores a recording at once, and analyses it. It interrupts an active job, whose session stays resumable. */
+  analyzeRecording(video: PickedVideo): void;
   /** Continues a failed or interrupted session after its last saved frame. Returns whether a job started. */
   retryAnalysis(session: Session): boolean;
+  /** After a `video-truncated` failure, grades the frames that could be decoded. */
+  analyzeTruncatedVideo(session: Session): void;
   /** Cancel and Discard: returns to idle at once, then deletes the job's session. */
   cancelAnalysis(): Promise<void>;
   /** Returns to idle after a job has ended, and deletes nothing. */
@@ -36,8 +31,7 @@ export type AnalysisStore = StoreApi<AnalysisState>;
 
 interface Task {
   controller: AbortController;
-  /** Resolves after the task's last write, to its session id, or to null when it created no session. */
-  completion: Promise<string | null>;
+  completion: Promise<Session | null>;
 }
 
 export function createAnalysisStore(
@@ -45,50 +39,29 @@ export function createAnalysisStore(
   library: LibraryStore,
   settings: SettingsStore,
 ): AnalysisStore {
-  return createStore<AnalysisState>((set, get) => {
+  const store = createStore<AnalysisState>((set, get) => {
+    const tasks = createAnalysisTasks(context, library, settings, (job) => set({ job }));
+    /** A cancelled session stays in the library until its task has ended, and must not be resumed meanwhile. */
+    const cancelledSessionIds = new Set<string>();
     let currentTask: Task | null = null;
 
-    function startTask(runTask: (signal: AbortSignal) => Promise<string | null>): void {
+    function startTask(runTask: (signal: AbortSignal) => Promise<Session | null>): void {
       const controller = new AbortController();
       currentTask = { controller, completion: runTask(controller.signal) };
     }
 
-    function setJob(job: AnalysisJob, signal: AbortSignal): void {
-      if (!signal.aborted) set({ job });
+    /** Resolves to the task's session after its last write. */
+    async function abortTask(): Promise<Session | null> {
+      const task = currentTask;
+      currentTask = null;
+      task?.controller.abort();
+      return task?.completion ?? null;
     }
 
-    async function analyzeNewVideo(
-      video: PickedVideo,
-      source: SessionSource,
-      signal: AbortSignal,
-      foreground?: Promise<void>,
-    ): Promise<string | null> {
-      setJob({ status: 'preparing', source }, signal);
-      const name = createDefaultSessionName(library.getState().sessions.map((session) => session.name));
-      const { handedHint } = settings.getState().settings;
-      try {
-        const session = await createSession(context, video, { name, source, handedHint });
-        await foreground;
-        return await analyzeStoredVideo(session, signal);
-      } catch (error) {
-        setJob({ status: 'rejected', source, cause: getFailureCause(error) }, signal);
-        return null;
-      }
-    }
-
-    async function analyzeStoredVideo(session: Session, signal: AbortSignal): Promise<string> {
-      const showProgress = (progress: AnalysisProgress): void =>
-        setJob({ status: 'running', session, progress }, signal);
-      showProgress(estimateProgress(session, 0, null));
-      const outcome = await analyzeSession(context, session, {
-        signal,
-        onProgress: throttleProgress(showProgress),
-      });
-      if (outcome.status !== 'aborted' && !signal.aborted) {
-        library.getState().upsertSession(outcome.session);
-        setJob(outcome, signal);
-      }
-      return session.id;
+    function resumeSession(session: Session, options: { allowsTruncation: boolean }): boolean {
+      if (isJobActive(get().job) || cancelledSessionIds.has(session.id)) return false;
+      startTask((signal) => tasks.analyzeStoredVideo(session, { ...options, signal }));
+      return true;
     }
 
     return {
@@ -96,36 +69,48 @@ export function createAnalysisStore(
 
       async importVideo() {
         if (isJobActive(get().job)) return false;
+        const pickingJob: AnalysisJob = { status: 'picking' };
         currentTask = null;
-        set({ job: { status: 'picking' } });
+        set({ job: pickingJob });
         try {
           const video = await context.videoPicker.pickVideo();
-          if (video) startTask((signal) => analyzeNewVideo(video, 'imported', signal));
+          if (get().job !== pickingJob) {
+            if (video) await context.fileStorage.deleteTemporaryFile(video.uri);
+            return false;
+          }
+          if (video) startTask((signal) => tasks.analyzeNewVideo(video, 'imported', signal));
           else set({ job: { status: 'idle' } });
+          return video !== null;
         } catch (error) {
+          if (get().job !== pickingJob) return false;
           set({ job: { status: 'rejected', source: 'imported', cause: getFailureCause(error) } });
+          return true;
         }
-        return get().job.status !== 'idle';
       },
 
-      analyzeRecording(video, foreground) {
-        currentTask?.controller.abort();
-        startTask((signal) => analyzeNewVideo(video, 'recorded', signal, foreground));
+      analyzeRecording(video) {
+        if (isJobActive(get().job)) {
+          void abortTask().then((session) => session && library.getState().upsertSession(session));
+        }
+        startTask((signal) => tasks.analyzeNewVideo(video, 'recorded', signal));
       },
 
-      retryAnalysis(session) {
-        if (isJobActive(get().job)) return false;
-        startTask((signal) => analyzeStoredVideo(session, signal));
-        return true;
-      },
+      retryAnalysis: (session) => resumeSession(session, { allowsTruncation: false }),
+
+      analyzeTruncatedVideo: (session) => resumeSession(session, { allowsTruncation: true }),
 
       async cancelAnalysis() {
-        const task = currentTask;
-        currentTask = null;
-        task?.controller.abort();
+        const { job } = get();
+        if (job.status === 'idle') return;
+        if ('session' in job) cancelledSessionIds.add(job.session.id);
         set({ job: { status: 'idle' } });
-        const sessionId = await task?.completion;
-        if (sessionId) await library.getState().deleteSession(sessionId);
+        const session = await abortTask();
+        if (!session) return;
+        try {
+          await library.getState().deleteSession(session.id);
+        } finally {
+          cancelledSessionIds.delete(session.id);
+        }
       },
 
       dismissJob() {
@@ -134,5 +119,19 @@ export function createAnalysisStore(
         set({ job: { status: 'idle' } });
       },
     };
+  });
+  cancelOnSessionDeletion(store, library);
+  return store;
+}
+
+/** The cancellation repeats the deletion, which removes any frames that the task appended after the first. */
+function cancelOnSessionDeletion(store: AnalysisStore, library: LibraryStore): void {
+  library.subscribe((state, previousState) => {
+    const { job, cancelAnalysis } = store.getState();
+    if (job.status !== 'running') return;
+    const hasSession = ({ sessions }: LibraryState): boolean =>
+      sessions.some(({ id }) => id === job.session.id);
+    // The first deletion has succeeded, so the player has no failure to act on.
+    if (hasSession(previousState) && !hasSession(state)) cancelAnalysis().catch(() => {});
   });
 }

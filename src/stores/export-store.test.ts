@@ -116,7 +116,7 @@ describe('cancellation', () => {
 describe('backgrounding', () => {
   async function runBackgroundedExport() {
     getState().startExport(session.id);
-    getState().markBackgrounded();
+    services.appLifecycle.setState('background');
     await jest.runAllTimersAsync();
   }
 
@@ -139,7 +139,7 @@ describe('backgrounding', () => {
 
   test('does not count the permission dialog as an interruption', async () => {
     services.photoLibrary.requestAddPermission = async () => {
-      getState().markBackgrounded();
+      services.appLifecycle.setState('background');
       return true;
     };
     jest

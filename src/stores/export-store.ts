@@ -15,8 +15,6 @@ export interface ExportState {
   startExport(sessionId: string): void;
   /** Aborts an active export, and returns to idle from every status. */
   cancelExport(): void;
-  /** Records that the app entered the background, so that a later failure is reported as an interruption. */
-  markBackgrounded(): void;
 }
 
 export type ExportStore = StoreApi<ExportState>;
@@ -24,7 +22,6 @@ export type ExportStore = StoreApi<ExportState>;
 export function createExportStore(context: WorkflowContext, library: LibraryStore): ExportStore {
   return createStore<ExportState>((set, get) => {
     let controller: AbortController | null = null;
-    let wasBackgrounded = false;
 
     function findSession(sessionId: string): Session | undefined {
       return library.getState().sessions.find(({ id }) => id === sessionId);
@@ -35,8 +32,14 @@ export function createExportStore(context: WorkflowContext, library: LibraryStor
         if (!signal.aborted) set({ job });
       }
 
-      const unsubscribe = library.subscribe(() => {
+      const unsubscribeFromLibrary = library.subscribe(() => {
         if (!signal.aborted && !findSession(session.id)) get().cancelExport();
+      });
+      let wasBackgrounded = false;
+      const unsubscribeFromLifecycle = context.appLifecycle.subscribe((state) => {
+        const { job } = get();
+        // Android's permission dialog, which opens at fraction 1, also puts the app in the background.
+        if (state === 'background' && job.status === 'rendering' && job.fraction < 1) wasBackgrounded = true;
       });
       setJob({ status: 'rendering', fraction: 0 });
       try {
@@ -50,7 +53,8 @@ export function createExportStore(context: WorkflowContext, library: LibraryStor
       } catch (error) {
         setJob({ status: 'failed', cause: getExportFailureCause(error, wasBackgrounded) });
       } finally {
-        unsubscribe();
+        unsubscribeFromLibrary();
+        unsubscribeFromLifecycle();
       }
     }
 
@@ -61,19 +65,12 @@ export function createExportStore(context: WorkflowContext, library: LibraryStor
         const session = findSession(sessionId);
         if (!session || isExportActive(get().job)) return;
         controller = new AbortController();
-        wasBackgrounded = false;
         void runExport(session, controller.signal);
       },
 
       cancelExport() {
         controller?.abort();
         set({ job: { status: 'idle' } });
-      },
-
-      markBackgrounded() {
-        const { job } = get();
-        // Android's permission dialog, which opens at fraction 1, also puts the app in the background.
-        if (job.status === 'rendering' && job.fraction < 1) wasBackgrounded = true;
       },
     };
   });

@@ -26,7 +26,7 @@ test('reports that no frame contains a person', async () => {
 test('reports a tracking failure when the pose estimator throws on every frame', async () => {
   await renderFailedAnalysis('throw');
 
-  expect(screen.getByText("Body tracking didn't start")).toBeOnTheScreen();
+  expect(screen.getByText('Body tracking stopped working')).toBeOnTheScreen();
 });
 
 test('analyses the same video again after Retry', async () => {

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
 
 import { ServiceError } from '@/src/services/service-error';
 import { getSamplePath, getVideoPath, parseKeysOfKind } from '@/src/storage/storage-layout';
@@ -14,7 +13,6 @@ let services: FakeServices;
 let sessionId: string;
 
 beforeEach(async () => {
-  jest.mocked(AppState.addEventListener).mockClear();
   services = createFakeServices();
   await renderApp(services);
   await importClip(services, track);
@@ -101,9 +99,7 @@ describe('storage full', () => {
 describe('backgrounding', () => {
   async function runBackgroundedExport() {
     await startExport();
-    await act(async () => {
-      for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener('background');
-    });
+    services.appLifecycle.setState('background');
     await advanceRender();
   }
 

@@ -18,6 +18,18 @@ function setRecordedDuration(durationMs: number) {
   services.frameSource.getVideoInfo = async (videoUri) => ({ ...(await getVideoInfo(videoUri)), durationMs });
 }
 
+/** Adds `delayMs` to every timestamp of the 20 s recording. */
+function delayFrames(delayMs: number) {
+  const { openFrameReader } = services.frameSource;
+  services.frameSource.openFrameReader = async (videoUri, options) => {
+    const { readNextFrame, close } = await openFrameReader(videoUri, options);
+    return {
+      readNextFrame: () => readNextFrame().then((frame) => frame && { ...frame, tMs: frame.tMs + delayMs }),
+      close,
+    };
+  };
+}
+
 describe('recording', () => {
   test('shows the elapsed time and the maximum', async () => {
     await startRecording(services);
@@ -45,6 +57,7 @@ describe('recording', () => {
 
   test('ends at 5 minutes and is accepted although its file is slightly longer', async () => {
     setRecordedDuration(300_120);
+    delayFrames(280_120);
     await startRecording(services);
 
     for (let elapsedSeconds = 5; elapsedSeconds < 300; elapsedSeconds++) await advanceTime(1000);
@@ -127,7 +140,7 @@ describe('countdown', () => {
   test.each([
     ['the shutter', () => pressButton('Cancel countdown')],
     ['Close', () => pressButton('Close')],
-    ['backgrounding', () => setAppState('background')],
+    ['backgrounding', () => setAppState(services, 'background')],
   ])('is cancelled by %s', async (_trigger, cancelCountdown) => {
     await startCountdown(3);
 

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
+import { createFakeAppLifecycle } from '@/test/fakes/fake-app-lifecycle';
 import { createFakeServices, type FakeServices } from '@/test/fakes/fake-services';
 import { openRecord, readStoredSessions, setAppState, startRecording } from '@/test/support/record-actions';
 import { advanceTime, pressButton, relaunchApp, waitForSessionScreen } from '@/test/support/render-app';
@@ -37,7 +38,7 @@ test('analyses a recording during which the camera reports an error', async () =
 describe.each(['inactive', 'background'] as const)('a recording interrupted by appState=%s', (appState) => {
   beforeEach(async () => {
     await startRecording(services);
-    await setAppState(appState);
+    await setAppState(services, appState);
   });
 
   test('is stored without being analysed', async () => {
@@ -47,13 +48,13 @@ describe.each(['inactive', 'background'] as const)('a recording interrupted by a
   });
 
   test('is analysed on return to the foreground', async () => {
-    await setAppState('active');
+    await setAppState(services, 'active');
 
     await expectReadySession();
   });
 
   test('can be analysed after a relaunch', async () => {
-    await relaunchApp(services);
+    await relaunchApp({ ...services, appLifecycle: createFakeAppLifecycle() });
 
     await pressButton(/Tap to finish analysing/);
 

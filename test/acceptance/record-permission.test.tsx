@@ -47,10 +47,10 @@ describe('acceptance check 6: record permission', () => {
     });
 
     test('shows the camera after permission is granted in Settings', async () => {
-      await setAppState('background');
+      await setAppState(services, 'background');
       services.camera.permission = 'granted';
 
-      await setAppState('active');
+      await setAppState(services, 'active');
 
       expect(screen.getByRole('button', { name: 'Start recording' })).toBeEnabled();
     });
@@ -58,7 +58,7 @@ describe('acceptance check 6: record permission', () => {
     test('does not prompt again on return to the foreground', async () => {
       const requestPermission = jest.spyOn(services.camera, 'requestPermission');
 
-      await setAppState('active');
+      await setAppState(services, 'active');
 
       expect(requestPermission).not.toHaveBeenCalled();
     });
@@ -70,7 +70,7 @@ test('shows no denial between the camera prompt and the microphone prompt', asyn
   services.camera.requestPermission = () => new Promise(() => {});
   await openRecord(services);
 
-  await setAppState('active');
+  await setAppState(services, 'active');
 
   expect(screen.getByText('Opening the camera…')).toBeOnTheScreen();
 });

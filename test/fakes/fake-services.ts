@@ -1,8 +1,9 @@
 import type { Services } from '@/src/services/services';
 import { generateSampleTrack } from '@/test/fixtures/sample-track';
 
+import { createFakeAppLifecycle } from './fake-app-lifecycle';
 import { createFakeCamera } from './fake-camera';
-import { createFakeFileStorage } from './fake-file-storage';
+import { CAMERA_DIRECTORY, createFakeFileStorage } from './fake-file-storage';
 import { createFakeFrameSource } from './fake-frame-source';
 import { createFakeKeyValueStorage } from './fake-key-value-storage';
 import { createFakeOverlayRenderer } from './fake-overlay-renderer';
@@ -23,7 +24,10 @@ export function createFakeServices() {
   const videos = createFakeVideos(fileStorage);
   let uuidCount = 0;
   return {
-    camera: createFakeCamera(async () => videos.createTemporaryVideo(generateSampleTrack())),
+    appLifecycle: createFakeAppLifecycle(),
+    camera: createFakeCamera(async () =>
+      videos.createTemporaryVideo(generateSampleTrack(), CAMERA_DIRECTORY),
+    ),
     fileStorage,
     frameSource: createFakeFrameSource(videos.getTrack),
     keyValueStorage: createFakeKeyValueStorage(),

@@ -17,6 +17,7 @@ interface AnalysisJobViewProps {
 export function AnalysisJobView({ job, onDiscard }: AnalysisJobViewProps): ReactElement | null {
   const importVideo = useAnalysisStore((state) => state.importVideo);
   const retryAnalysis = useAnalysisStore((state) => state.retryAnalysis);
+  const analyzeTruncatedVideo = useAnalysisStore((state) => state.analyzeTruncatedVideo);
   const dismissJob = useAnalysisStore((state) => state.dismissJob);
 
   switch (job.status) {
@@ -26,7 +27,12 @@ export function AnalysisJobView({ job, onDiscard }: AnalysisJobViewProps): React
     case 'failed':
       return (
         <EmptyState {...FAILURE_MESSAGES[job.cause]} testID="analysis-failed">
-          <ActionButton label="Retry" icon="refresh" onPress={() => retryAnalysis(job.session)} />
+          {job.cause === 'video-truncated' ? (
+            <ActionButton label="Analyse what's there" onPress={() => analyzeTruncatedVideo(job.session)} />
+          ) : (
+            <ActionButton label="Retry" icon="refresh" onPress={() => retryAnalysis(job.session)} />
+          )}
+          <ActionButton label="Keep for later" variant="neutral" onPress={dismissJob} />
           <ActionButton label="Discard" variant="neutral" onPress={onDiscard} />
         </EmptyState>
       );

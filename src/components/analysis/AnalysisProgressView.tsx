@@ -19,7 +19,7 @@ export function AnalysisProgressView({ job, onCancel }: AnalysisProgressViewProp
       thumbnailUri={isRunning ? fileStorage.getUri(job.session.thumbPath) : null}
       fraction={isRunning ? getCompletedFraction(job.progress) : 0}
       statusText={isRunning ? formatFrameProgress(job.progress) : 'Preparing your video…'}
-      hint="Keep CourtCoil open until it finishes."
+      hint="If you leave CourtCoil, this pauses until you're back."
       onCancel={onCancel}
     />
   );

@@ -44,6 +44,12 @@ export const FAILURE_MESSAGES: Record<FailureCause, FailureMessage> = {
     title: "Couldn't read this video",
     message: 'The file may be damaged or incomplete. Check that it plays in your photos app.',
   },
+  'video-truncated': {
+    icon: 'film',
+    title: 'This video ends too early',
+    message:
+      "The picture stops before the end, so the file may be incomplete. We can still analyse what's there.",
+  },
   'video-track-missing': {
     icon: 'videocam-off',
     title: 'This file has no picture',
@@ -61,13 +67,15 @@ export const FAILURE_MESSAGES: Record<FailureCause, FailureMessage> = {
   },
   'pose-failed': {
     icon: 'scan',
-    title: "Body tracking didn't start",
+    title: 'Body tracking stopped working',
     message: 'Your video is fine. Close other apps, then try again.',
   },
   'export-failed': GENERIC_MESSAGE,
   cancelled: GENERIC_MESSAGE,
   unknown: GENERIC_MESSAGE,
 };
+
+const KEPT_RECORDING_TEXT = "We've kept your recording. If it isn't on Home, restart CourtCoil.";
 
 /** Replaces the advice that applies only to a clip from the photo library. */
 export function getRejectedRecordingMessage(cause: FailureCause): FailureMessage {
@@ -77,9 +85,9 @@ export function getRejectedRecordingMessage(cause: FailureCause): FailureMessage
     case 'storage-full':
       return {
         ...FAILURE_MESSAGES[cause],
-        message: "We've kept your recording. Free up some space, then restart CourtCoil.",
+        message: `Free up some space first. ${KEPT_RECORDING_TEXT}`,
       };
     default:
-      return GENERIC_MESSAGE;
+      return { ...GENERIC_MESSAGE, message: KEPT_RECORDING_TEXT };
   }
 }

@@ -17,14 +17,19 @@ const RECORDING_CONFIRMATION: ConfirmationRequest = {
   message: "Your recording isn't saved anywhere else, so it will be gone for good.",
 };
 
+const GRADED_IMPORT_CONFIRMATION: ConfirmationRequest = {
+  ...IMPORT_CONFIRMATION,
+  message: 'It will be removed from your library and your progress. The original video stays in your photos.',
+};
+
 /**
- * Returns the handler of Cancel and Discard, which confirms only the deletion of a recording. Back navigation
- * may be accidental, so it is blocked and always asks for confirmation.
+ * Returns the handler of Cancel and Discard, which asks for confirmation unless the session is an import that was
+ * never graded. Back navigation may be accidental, so during a job it is blocked and always asks for confirmation.
  */
 export function useDiscardJob(job: AnalysisJob): () => Promise<void> {
   const { systemDialogs } = useServices();
   const { analysis } = useStores();
-  const isRecording = getJobSource(job) === 'recorded';
+  const requiredConfirmation = getRequiredConfirmation(job);
 
   async function discardJob(): Promise<void> {
     try {
@@ -38,14 +43,20 @@ export function useDiscardJob(job: AnalysisJob): () => Promise<void> {
   }
 
   async function confirmAndDiscardJob(): Promise<void> {
-    const confirmation = isRecording ? RECORDING_CONFIRMATION : IMPORT_CONFIRMATION;
+    const confirmation = requiredConfirmation ?? IMPORT_CONFIRMATION;
     const isConfirmed = await systemDialogs.confirmDestructiveAction(confirmation);
     // The job continues behind the dialog. A session that has completed and opened meanwhile is kept.
     if (isConfirmed && isDiscardable(analysis.getState().job)) await discardJob();
   }
 
-  usePreventRemove(isDiscardable(job), confirmAndDiscardJob);
-  return isRecording ? confirmAndDiscardJob : discardJob;
+  usePreventRemove(job.status === 'preparing' || job.status === 'running', confirmAndDiscardJob);
+  return requiredConfirmation ? confirmAndDiscardJob : discardJob;
+}
+
+function getRequiredConfirmation(job: AnalysisJob): ConfirmationRequest | null {
+  if (getJobSource(job) === 'recorded') return RECORDING_CONFIRMATION;
+  const wasGraded = 'session' in job && job.session.revision > 0;
+  return wasGraded ? GRADED_IMPORT_CONFIRMATION : null;
 }
 
 function isDiscardable({ status }: AnalysisJob): boolean {

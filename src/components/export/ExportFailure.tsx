@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ActionButton } from '@/src/components/ui/ActionButton';
@@ -21,6 +22,8 @@ export function ExportFailure({ session, cause }: ExportFailureProps): ReactElem
   const startExport = useExportStore((state) => state.startExport);
   const { isRetryable, ...description } = describeExportFailure(cause, session);
   const isDenied = cause === 'permission-denied';
+  const needsVideoSpeed = cause === 'video-speed-needed';
+  const lastButtonVariant = isDenied || needsVideoSpeed ? 'neutral' : 'main';
 
   return (
     <>
@@ -33,15 +36,21 @@ export function ExportFailure({ session, cause }: ExportFailureProps): ReactElem
             onPress={() => systemDialogs.openAppSettings()}
           />
         )}
+        {needsVideoSpeed && (
+          <ActionButton
+            label="Choose video speed"
+            onPress={() => router.dismissTo(`/session/${session.id}`)}
+          />
+        )}
         {isRetryable ? (
           <ActionButton
             label="Retry"
             icon="refresh"
-            variant={isDenied ? 'neutral' : 'main'}
+            variant={lastButtonVariant}
             onPress={() => startExport(session.id)}
           />
         ) : (
-          <ActionButton label="Go back" onPress={navigateBack} />
+          <ActionButton label="Go back" variant={lastButtonVariant} onPress={navigateBack} />
         )}
       </EmptyState>
     </>

@@ -1,5 +1,6 @@
 import type { IconName } from '@/src/components/ui/icon-name';
 import { formatByteCount } from '@/src/format/byte-count';
+import { VIDEO_SPEED_NEEDED_LABEL } from '@/src/format/video-speed';
 import type { ExportFailureCause } from '@/src/sessions/export-failure';
 import { estimateRequiredByteCount } from '@/src/sessions/export-size';
 import type { Session } from '@/src/storage/session-schema';
@@ -33,6 +34,12 @@ export function describeExportFailure(cause: ExportFailureCause, session: Sessio
       message:
         'Your phone stopped it while CourtCoil was in the background. Try again and keep the app open.',
       isRetryable: true,
+    },
+    'video-speed-needed': {
+      icon: 'speedometer',
+      title: VIDEO_SPEED_NEEDED_LABEL,
+      message: 'This looks like slow motion. Tell us its speed first, so the video shows the right scores.',
+      isRetryable: false,
     },
     'video-missing': {
       icon: 'videocam-off',

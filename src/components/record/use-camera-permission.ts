@@ -1,12 +1,11 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import type { CameraPermission } from '@/src/services/camera';
 import { useServices } from '@/src/services/services-context';
 
 /** Requests permission on mount, and reads it again on return from Settings. Returns null until the answer. */
 export function useCameraPermission(): CameraPermission | null {
-  const { camera } = useServices();
+  const { appLifecycle, camera } = useServices();
   const [permission, setPermission] = useState<CameraPermission | null>(null);
   const isDenied = permission !== null && permission !== 'granted';
 
@@ -17,11 +16,10 @@ export function useCameraPermission(): CameraPermission | null {
   // Each system prompt also changes the app state, so the listener is added only after the answer.
   useEffect(() => {
     if (!isDenied) return;
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void camera.getPermission().then(setPermission);
+    return appLifecycle.subscribe((state) => {
+      if (state === 'active') void camera.getPermission().then(setPermission);
     });
-    return () => subscription.remove();
-  }, [camera, isDenied]);
+  }, [appLifecycle, camera, isDenied]);
 
   return permission;
 }

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import { navigateBack } from '@/src/components/ui/navigate-back';
@@ -14,11 +13,9 @@ import { DISCARD_CONFIRMATION } from './recording-messages';
 /** Creates the screen's recorder, and connects it to navigation, the app state and the orientation lock. */
 export function useRecorder(): RecorderState {
   const services = useServices();
-  const { screenOrientation, systemDialogs } = services;
+  const { appLifecycle, screenOrientation, systemDialogs } = services;
   const analyzeRecording = useAnalysisStore((state) => state.analyzeRecording);
-  const [store] = useState(() =>
-    createRecorderStore(services, (video) => analyzeRecording(video, waitForForeground())),
-  );
+  const [store] = useState(() => createRecorderStore(services, analyzeRecording));
   const recorder = useStore(store);
   const { status, stopRecording, discardRecording } = recorder;
 
@@ -38,25 +35,14 @@ export function useRecorder(): RecorderState {
 
   // Stopping at `inactive` lets iOS finish the file before it suspends the app.
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState !== 'active') stopRecording();
+    const unsubscribe = appLifecycle.subscribe((state) => {
+      if (state !== 'active') stopRecording();
     });
     return () => {
-      subscription.remove();
+      unsubscribe();
       stopRecording();
     };
-  }, [stopRecording]);
+  }, [appLifecycle, stopRecording]);
 
   return recorder;
-}
-
-async function waitForForeground(): Promise<void> {
-  if (AppState.currentState === 'active') return;
-  await new Promise<void>((resolve) => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState !== 'active') return;
-      subscription.remove();
-      resolve();
-    });
-  });
 }

@@ -1,0 +1,123 @@
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
+
+import { createFakeServices, type FakeServices } from '@/test/fakes/fake-services';
+import { advanceRender, runExport } from '@/test/support/export-actions';
+import { startRecording } from '@/test/support/record-actions';
+import {
+  advanceTime,
+  importClip,
+  pressButton,
+  relaunchApp,
+  renderApp,
+  startImport,
+  waitForSessionScreen,
+} from '@/test/support/render-app';
+import { listStoredData } from '@/test/support/stored-data';
+
+import { blockEstimate, TRACK } from './analysis-actions';
+import { fillStorageAfter } from './fill-storage';
+
+let services: FakeServices;
+let freeStorage: () => void;
+
+beforeEach(() => {
+  services = createFakeServices();
+});
+
+describe('storage that fills during analysis', () => {
+  beforeEach(async () => {
+    const unblockEstimate = blockEstimate(services, 90);
+    await renderApp(services);
+    await startImport(services, TRACK);
+    freeStorage = fillStorageAfter(services, 0);
+    unblockEstimate();
+    await advanceTime(0);
+  });
+
+  test('gets a message that names the cause', () => {
+    expect(screen.getByRole('heading', { name: 'Your phone is out of storage' })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['"Keep for later"', () => pressButton('Keep for later')],
+    ['back navigation', () => act(async () => router.back())],
+  ])('leaves the session resumable from Home after %s', async (_trigger, leaveScreen) => {
+    await leaveScreen();
+
+    expect(screen).toHavePathname('/');
+    expect(screen.getByRole('button', { name: 'Resume' })).toBeOnTheScreen();
+  });
+
+  test('lets Retry open the graded session once space is free', async () => {
+    freeStorage();
+
+    await pressButton('Retry');
+    await waitForSessionScreen();
+
+    expect(screen.getByText(/^1 of 1 swing/)).toBeOnTheScreen();
+  });
+});
+
+describe('storage that fills when a recording ends', () => {
+  async function stopRecording(successfulWriteCount: number) {
+    await startRecording(services);
+    freeStorage = fillStorageAfter(services, successfulWriteCount);
+    await pressButton('Stop recording');
+  }
+
+  async function expectRecordingToBeAnalyzable() {
+    await pressButton('Analyse');
+    await waitForSessionScreen();
+    expect(screen.getByText('4 of 4 swings graded')).toBeOnTheScreen();
+  }
+
+  test('gets a message that names the cause and the kept recording', async () => {
+    await stopRecording(0);
+
+    expect(screen.getByTestId('recording-rejected')).toHaveTextContent(/out of storage.*kept your recording/);
+  });
+
+  test('offers the recording on Home when its record could not be written', async () => {
+    await stopRecording(1);
+    freeStorage();
+
+    await pressButton('Close');
+
+    await expectRecordingToBeAnalyzable();
+  });
+
+  test('offers the recording after a relaunch when its file could not be moved', async () => {
+    await stopRecording(0);
+    freeStorage();
+
+    await relaunchApp(services);
+
+    await expectRecordingToBeAnalyzable();
+  });
+});
+
+describe('storage that fills during export', () => {
+  let dataBeforeExport: string[];
+
+  beforeEach(async () => {
+    await renderApp(services);
+    await importClip(services, TRACK);
+    dataBeforeExport = listStoredData(services);
+    services.overlayRenderer.errorCode = 'storage-full';
+    await runExport();
+  });
+
+  test('leaves the stored data as it was', () => {
+    expect(listStoredData(services)).toEqual(dataBeforeExport);
+  });
+
+  test('lets Retry save the video once space is free', async () => {
+    services.overlayRenderer.errorCode = null;
+
+    await pressButton('Retry');
+    await advanceRender();
+
+    expect(services.photoLibrary.savedVideoUris).toHaveLength(1);
+  });
+});
