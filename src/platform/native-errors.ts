@@ -16,9 +16,14 @@ const STROKE_MEDIA_ERROR_CODES = {
   ERR_CANCELLED: 'cancelled',
 } satisfies Record<Exclude<StrokeMediaErrorCode, 'ERR_BACKUP_EXCLUSION_FAILED'>, ServiceErrorCode>;
 
-export function findServiceErrorCode(error: unknown, codeMap: ErrorCodeMap): ServiceErrorCode | undefined {
+/** Returns the `code` of an Expo module's rejection, or an empty string when `error` has none. */
+export function getNativeErrorCode(error: unknown): string {
   const hasCode = typeof error === 'object' && error !== null && 'code' in error;
-  return hasCode ? codeMap[String(error.code)] : undefined;
+  return hasCode ? String(error.code) : '';
+}
+
+export function findServiceErrorCode(error: unknown, codeMap: ErrorCodeMap): ServiceErrorCode | undefined {
+  return codeMap[getNativeErrorCode(error)];
 }
 
 export function wrapError(code: ServiceErrorCode, cause: unknown): ServiceError {

@@ -71,11 +71,24 @@ test('attributes a failed download to storage when the disk is full', async () =
 test('deletes only the copy that the failed pick created', async () => {
   createCacheFile('ImagePicker/earlier.mp4');
   launchImageLibraryAsync.mockImplementation(async () => {
-    createCacheFile('ImagePicker/corrupt.mp4');
-    throw createNativeError('ERR_FAILED_TO_EXTRACT_VIDEO_METADATA');
+    createCacheFile('ImagePicker/partial.mp4');
+    throw createNativeError('ERR_FAILED_TO_WRITE_FILE');
   });
 
   await expect(videoPicker.pickVideo()).rejects.toThrow();
 
   expect(listFilePaths(Paths.cache)).toEqual(['ImagePicker/earlier.mp4']);
 });
+
+test.each(['ERR_FAILED_TO_READ_VIDEO_SIZE', 'ERR_FAILED_TO_EXTRACT_VIDEO_METADATA'])(
+  'returns the complete copy after %s',
+  async (nativeCode) => {
+    createCacheFile('ImagePicker/earlier.mp4');
+    launchImageLibraryAsync.mockImplementation(async () => {
+      createCacheFile('ImagePicker/copy.mov');
+      throw createNativeError(nativeCode);
+    });
+
+    expect(await videoPicker.pickVideo()).toEqual({ uri: COPY_URI, fileName: 'copy.mov' });
+  },
+);

@@ -5,7 +5,7 @@ import type { ServiceErrorCode } from '@/src/services/service-error';
 import type { PickedVideo, VideoPicker } from '@/src/services/video-picker';
 
 import { listEntries } from './file-operations';
-import { findServiceErrorCode, wrapError, type ErrorCodeMap } from './native-errors';
+import { findServiceErrorCode, getNativeErrorCode, wrapError, type ErrorCodeMap } from './native-errors';
 import { isStorageFullError } from './storage-errors';
 import { PICKER_DIRECTORY_NAME } from './temporary-files';
 
@@ -19,6 +19,12 @@ const PICKER_ERROR_CODES: ErrorCodeMap = {
   ERR_FAILED_TO_WRITE_FILE: 'video-not-downloaded',
 };
 
+/**
+ * The iOS and Android codes for a complete copy whose size or duration the picker cannot read. They do not
+ * distinguish a damaged file from an audio-only file or from a playable video without that metadata.
+ */
+const METADATA_ERROR_CODES = ['ERR_FAILED_TO_READ_VIDEO_SIZE', 'ERR_FAILED_TO_EXTRACT_VIDEO_METADATA'];
+
 export const videoPicker: VideoPicker = {
   async pickVideo() {
     const pickerDirectory = new Directory(Paths.cache, PICKER_DIRECTORY_NAME);
@@ -26,11 +32,14 @@ export const videoPicker: VideoPicker = {
     try {
       return await launchPicker();
     } catch (error) {
+      const copy = listEntries(pickerDirectory).find((entry) => !existingUris.includes(entry.uri));
+      // `FrameSource.getVideoInfo` reads the metadata itself, and rejects with the specific cause.
+      if (copy && METADATA_ERROR_CODES.includes(getNativeErrorCode(error))) {
+        return { uri: copy.uri, fileName: copy.name };
+      }
       // The code depends on the free space, so it is determined before the failed copy is deleted.
       const code = getPickerErrorCode(error);
-      for (const entry of listEntries(pickerDirectory)) {
-        if (!existingUris.includes(entry.uri)) entry.delete();
-      }
+      copy?.delete();
       throw wrapError(code, error);
     }
   },

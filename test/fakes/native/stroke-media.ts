@@ -8,6 +8,10 @@ import { decodeRecords } from './display-list-records';
 import { createNativeError } from './native-error';
 import { encodeMediaPipePose, encodeVisionPose } from './pose-values';
 
+export interface FakeClip extends PoseTrack {
+  hasAudio?: boolean;
+}
+
 const EMPTY_TRACK: PoseTrack = { width: 1920, height: 1080, fps: 30, durationMs: 2000, frames: [] };
 
 const encodePose = Platform.OS === 'ios' ? encodeVisionPose : encodeMediaPipePose;
@@ -22,16 +26,16 @@ export class FakeStrokeMedia implements StrokeMediaModule {
   readonly completedExports: (ExportRequest & { records: number[][] })[] = [];
   readonly backupExcludedUris: string[] = [];
   private readonly pendingOutputUris = new Set<string>();
-  private readonly track: PoseTrack;
+  private readonly track: FakeClip;
   private nextReaderId = 1;
 
-  constructor(track: Partial<PoseTrack> = {}) {
+  constructor(track: Partial<FakeClip> = {}) {
     this.track = { ...EMPTY_TRACK, ...track };
   }
 
   async getVideoInfo(_videoUri: string) {
-    const { durationMs, width, height, fps } = this.track;
-    return { durationMs, width, height, nominalFps: fps, hasAudio: true };
+    const { durationMs, width, height, fps, hasAudio = true } = this.track;
+    return { durationMs, width, height, nominalFps: fps, hasAudio };
   }
 
   async openFrameReader(_videoUri: string, startMs: number, minIntervalMs: number) {
