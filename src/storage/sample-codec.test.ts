@@ -51,3 +51,31 @@ test('throws NewerFormatError for a later format version', () => {
 
   expect(() => decodeSampleFile(bytes)).toThrow(NewerFormatError);
 });
+
+test.each([
+  ['NaN', [0, NaN, 66]],
+  ['descending', [0, 66, 33]],
+  ['repeated', [0, 33, 33]],
+  ['negative', [-33, 0]],
+  ['infinite', [0, Infinity]],
+  ['out-of-range', [0, 1e30]],
+])('throws CorruptDataError for %s timestamps', (_, timestampsMs) => {
+  const bytes = encodeSampleFile(createSamples(timestampsMs));
+
+  expect(() => decodeSampleFile(bytes)).toThrow(CorruptDataError);
+});
+
+test('throws CorruptDataError for a NaN trackId', () => {
+  const samples = packTrackedFrames([{ tMs: 0, trackId: NaN, person: null }], { width: 1280, height: 720 });
+
+  expect(() => decodeSampleFile(encodeSampleFile(samples))).toThrow(CorruptDataError);
+});
+
+test.each([
+  { width: 0, height: 720 },
+  { width: 1280, height: 0 },
+])('throws CorruptDataError for frameSize=%j', (frameSize) => {
+  const bytes = encodeSampleFile({ ...createSamples([0]), frameSize });
+
+  expect(() => decodeSampleFile(bytes)).toThrow(CorruptDataError);
+});
