@@ -7,6 +7,7 @@ import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { PickerOverlay } from '@/src/components/capture/PickerOverlay';
+import { ErrorBoundary } from '@/src/components/shell/ErrorBoundary';
 import { navigationTheme } from '@/src/components/shell/navigation-theme';
 import { StoresProvider } from '@/src/components/shell/StoresProvider';
 import { fontAssets } from '@/src/theme/font-assets';
@@ -30,14 +31,21 @@ export default function RootLayout(): ReactElement {
       <GestureHandlerRootView>
         <ThemeProvider value={navigationTheme}>
           <StatusBar style="light" />
-          {isReady && (
-            <Stack screenOptions={{ headerShown: false }}>
-              <Stack.Screen name="(tabs)" />
-              <Stack.Screen name="record" options={{ gestureEnabled: false }} />
-              <Stack.Screen name="analysis" options={{ gestureEnabled: false }} />
-            </Stack>
-          )}
-          <PickerOverlay />
+          <ErrorBoundary>
+            {isReady && (
+              <Stack
+                screenOptions={{ headerShown: false }}
+                screenLayout={({ route, children }) => (
+                  <ErrorBoundary canGoBack={route.name !== '(tabs)'}>{children}</ErrorBoundary>
+                )}
+              >
+                <Stack.Screen name="(tabs)" />
+                <Stack.Screen name="record" options={{ gestureEnabled: false }} />
+                <Stack.Screen name="analysis" options={{ gestureEnabled: false }} />
+              </Stack>
+            )}
+            <PickerOverlay />
+          </ErrorBoundary>
         </ThemeProvider>
       </GestureHandlerRootView>
     </StoresProvider>

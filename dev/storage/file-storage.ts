@@ -80,6 +80,9 @@ export const fileStorage: FileStorage = {
 
   createTemporaryUri: (fileName) => `temporary:${fileName}`,
 
+  // A temporary blob does not survive a page load.
+  listCachedRecordings: async () => [],
+
   async moveTemporaryFile(uri, path) {
     await writeBlob(path, getBlob(uri));
     unregisterBlob(uri);

@@ -17,15 +17,15 @@ const CONFIRMATION_MESSAGES: Record<SessionSource, string> = {
 export function useDeleteSession(): (session: Session) => Promise<boolean> {
   const confirmAndDelete = useConfirmedDeletion();
   return ({ id, name, source }) =>
-    confirmAndDelete([id], { title: `Delete “${name}”?`, message: CONFIRMATION_MESSAGES[source] });
+    confirmAndDelete(id, { title: `Delete “${name}”?`, message: CONFIRMATION_MESSAGES[source] });
 }
 
-/** Like `useDeleteSession`, by id, for sessions whose record may be unreadable. */
-export function useConfirmedDeletion(): (sessionIds: string[], confirmation: DialogText) => Promise<boolean> {
+/** Like `useDeleteSession`, by id, for a session whose record may be unreadable. */
+export function useConfirmedDeletion(): (sessionId: string, confirmation: DialogText) => Promise<boolean> {
   const { systemDialogs } = useServices();
   const deleteSession = useLibraryStore((state) => state.deleteSession);
 
-  return async (sessionIds, confirmation) => {
+  return async (sessionId, confirmation) => {
     const isConfirmed = await systemDialogs.confirmDestructiveAction({
       ...confirmation,
       confirmLabel: 'Delete',
@@ -33,7 +33,7 @@ export function useConfirmedDeletion(): (sessionIds: string[], confirmation: Dia
     });
     if (!isConfirmed) return false;
     try {
-      for (const sessionId of sessionIds) await deleteSession(sessionId);
+      await deleteSession(sessionId);
       return true;
     } catch {
       systemDialogs.showMessage({

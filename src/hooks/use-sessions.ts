@@ -1,6 +1,9 @@
 import { useMemo } from 'react';
 
+import { SCORING_VERSION } from '@/src/analysis/analyze-samples';
+import { hasOutdatedScores } from '@/src/sessions/regrade-session';
 import type { Session } from '@/src/storage/session-schema';
+import type { DataErrorCause } from '@/src/storage/storage-errors';
 
 import { useLibraryStore } from './use-stores';
 
@@ -12,4 +15,11 @@ export function useSession(sessionId: string | undefined): Session | undefined {
 export function useReadySessions(): Session[] {
   const sessions = useLibraryStore((state) => state.sessions);
   return useMemo(() => sessions.filter(({ status }) => status === 'ready'), [sessions]);
+}
+
+/** Returns why `session` cannot get the current `SCORING_VERSION`, or null when it has it or awaits its re-grade. */
+export function useRegradeFailure(session: Session): DataErrorCause | null {
+  const cause = useLibraryStore(({ regradeFailures }) => regradeFailures[session.id] ?? null);
+  if (session.scoringVersion > SCORING_VERSION) return 'newer-format';
+  return hasOutdatedScores(session) ? cause : null;
 }

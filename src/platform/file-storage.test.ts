@@ -126,6 +126,13 @@ describe('temporary files', () => {
     expect(listFilePaths(Paths.cache)).toEqual([]);
   });
 
+  test("listCachedRecordings returns only the files in expo-camera's directory", async () => {
+    const { uri } = createCacheFile('Camera/recording.mov');
+    createCacheFile('ImagePicker/clip.mov');
+
+    expect(await storage.listCachedRecordings()).toEqual([uri]);
+  });
+
   test('deleteTemporaryFile is idempotent', async () => {
     const { uri } = createCacheFile('ImagePicker/clip.mov');
 

@@ -5,7 +5,7 @@ import type { FileStorage } from '@/src/services/file-storage';
 
 import { createDirectory, deleteIfExists, listEntries, writeFile } from './file-operations';
 import { throwWriteError } from './storage-errors';
-import { createTemporaryUri, deleteAllTemporaryFiles } from './temporary-files';
+import { createTemporaryUri, deleteAllTemporaryFiles, listCachedRecordings } from './temporary-files';
 
 export function createFileStorage(strokeMedia: StrokeMediaModule): FileStorage {
   return {
@@ -31,6 +31,7 @@ export function createFileStorage(strokeMedia: StrokeMediaModule): FileStorage {
     getAvailableByteCount: async () => Paths.availableDiskSpace,
 
     createTemporaryUri,
+    listCachedRecordings,
     async moveTemporaryFile(uri, path) {
       const destination = getFile(path);
       createDirectory(destination.parentDirectory);

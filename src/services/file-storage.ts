@@ -22,6 +22,8 @@ export interface FileStorage {
 
   /** Returns a URI in the cache directory, without creating the file. */
   createTemporaryUri(fileName: string): string;
+  /** Returns the URIs of the recordings in the camera's cache directory, which `prepareStorage` keeps. */
+  listCachedRecordings(): Promise<string[]>;
   /** Moves a file from the picker, the camera or another service into app storage. */
   moveTemporaryFile(uri: string, path: string): Promise<void>;
   /** Does nothing when the file does not exist. */

@@ -36,16 +36,12 @@ export async function createSession(
   video: PickedVideo,
   details: SessionDetails,
 ): Promise<Session> {
-  const { fileStorage, frameSource, repository } = context;
+  const { fileStorage, repository } = context;
   const id = context.generateUuid();
   try {
     const videoPath = getVideoPath(id, video.fileName);
     await fileStorage.moveTemporaryFile(video.uri, videoPath);
-    const videoInfo = await frameSource.getVideoInfo(fileStorage.getUri(videoPath));
-    assertClipDuration(videoInfo.durationMs, details.source);
-    const session = buildSession(id, videoPath, videoInfo, details);
-    await saveThumbnail(context, session);
-    return await repository.insertSession(session);
+    return await repository.insertSession(await prepareSession(context, id, videoPath, details));
   } catch (error) {
     if (details.source === 'imported' || error instanceof ClipError) {
       await fileStorage.deleteTemporaryFile(video.uri);
@@ -53,6 +49,20 @@ export async function createSession(
     }
     throw error;
   }
+}
+
+/** Validates the stored video, saves its thumbnail and returns an "analyzing" record, which the caller stores. */
+export async function prepareSession(
+  context: WorkflowContext,
+  id: string,
+  videoPath: string,
+  details: SessionDetails,
+): Promise<Session> {
+  const videoInfo = await context.frameSource.getVideoInfo(context.fileStorage.getUri(videoPath));
+  assertClipDuration(videoInfo.durationMs, details.source);
+  const session = buildSession(id, videoPath, videoInfo, details);
+  await saveThumbnail(context, session);
+  return session;
 }
 
 function buildSession(id: string, videoPath: string, videoInfo: VideoInfo, details: SessionDetails): Session {
@@ -68,6 +78,7 @@ function buildSession(id: string, videoPath: string, videoInfo: VideoInfo, detai
     width: Math.round(videoInfo.width),
     height: Math.round(videoInfo.height),
     frameCount: 0,
+    excludedSwingCount: 0,
     status: 'analyzing',
     scoringVersion: UNSCORED_VERSION,
     revision: 0,

@@ -1,5 +1,6 @@
-import { analyzeSamplesInStages } from '@/src/analysis/analyze-samples';
+import { analyzeSamplesInStages, type AnalysisResult } from '@/src/analysis/analyze-samples';
 import type { JointSamples } from '@/src/analysis/joint-samples';
+import type { Corrections } from '@/src/analysis/types';
 import { yieldToEventLoop } from '@/src/services/event-loop';
 import { throwIfAborted } from '@/src/services/service-error';
 import type { Session } from '@/src/storage/session-schema';
@@ -9,11 +10,21 @@ import type { WorkflowContext } from './workflow-context';
 /** Grades `samples` with the session's stored corrections, saves the result and returns the ready session. */
 export async function gradeSession(
   { repository }: WorkflowContext,
-  { id, handedHint }: Session,
+  session: Session,
   samples: JointSamples,
   signal?: AbortSignal,
 ): Promise<Session> {
-  const corrections = await repository.readCorrections(id);
+  const corrections = await repository.readCorrections(session.id);
+  return repository.saveAnalysis(session.id, await computeAnalysis(session, samples, corrections, signal));
+}
+
+/** Yields to the event loop between stages, and stores nothing. */
+export async function computeAnalysis(
+  { id, handedHint }: Session,
+  samples: JointSamples,
+  corrections: Corrections,
+  signal?: AbortSignal,
+): Promise<AnalysisResult> {
   const stages = analyzeSamplesInStages(samples, { sessionId: id, handedHint, corrections });
   let stage = stages.next();
   while (!stage.done) {
@@ -21,5 +32,5 @@ export async function gradeSession(
     if (signal) throwIfAborted(signal);
     stage = stages.next();
   }
-  return repository.saveAnalysis(id, stage.value);
+  return stage.value;
 }

@@ -1,30 +1,33 @@
+import { SCORING_VERSION } from '@/src/analysis/analyze-samples';
 import type { Corrections } from '@/src/analysis/types';
-import { readGradedJointSamples } from '@/src/storage/sample-storage';
+import { assertNoNewerFormat, assertNoNewerScoring } from '@/src/storage/format-version';
+import { readGradedJointSamples, readMetrics } from '@/src/storage/sample-storage';
 import type { Session } from '@/src/storage/session-schema';
 
-import { gradeSession } from './grade-session';
+import { computeAnalysis } from './grade-session';
 import type { WorkflowContext } from './workflow-context';
 
 export type CorrectionsUpdate = (corrections: Corrections) => Corrections;
 
+export function hasOutdatedScores({ status, scoringVersion }: Session): boolean {
+  return status === 'ready' && scoringVersion < SCORING_VERSION;
+}
+
 /**
- * Updates the corrections of a ready session, and grades its stored joints again with no pose estimation. A failure
- * restores the previous corrections. Calls for one session must not overlap.
+ * Grades the stored joints of a ready session again, with no pose estimation, after applying `updateCorrections`.
+ * A failure changes neither the scores nor the corrections. Calls for one session must not overlap.
  */
 export async function regradeSession(
-  context: WorkflowContext,
+  { fileStorage, repository }: WorkflowContext,
   sessionId: string,
-  updateCorrections: CorrectionsUpdate,
+  updateCorrections?: CorrectionsUpdate,
 ): Promise<Session> {
-  const { fileStorage, repository } = context;
   const session = await repository.readSession(sessionId);
+  assertNoNewerScoring(session);
+  await assertNoNewerFormat([repository.readSwings(session), readMetrics(fileStorage, session)]);
   const samples = await readGradedJointSamples(fileStorage, session);
-  const previousCorrections = await repository.readCorrections(sessionId);
-  await repository.saveCorrections(sessionId, updateCorrections(previousCorrections));
-  try {
-    return await gradeSession(context, session, samples);
-  } catch (error) {
-    await repository.saveCorrections(sessionId, previousCorrections);
-    throw error;
-  }
+  const storedCorrections = await repository.readCorrections(sessionId);
+  const newCorrections = updateCorrections?.(storedCorrections);
+  const result = await computeAnalysis(session, samples, newCorrections ?? storedCorrections);
+  return repository.saveAnalysis(sessionId, result, newCorrections);
 }

@@ -1,4 +1,4 @@
-import type { SessionSamples } from '@/src/analysis/frame-samples';
+import type { MetricSeries, SessionSamples } from '@/src/analysis/frame-samples';
 import { packTrackedFrames, type JointSamples, type TrackedFrame } from '@/src/analysis/joint-samples';
 import type { FileStorage } from '@/src/services/file-storage';
 
@@ -24,13 +24,23 @@ export async function readSessionSamples(
   session: Session,
 ): Promise<SessionSamples> {
   const samples = await readGradedJointSamples(fileStorage, session);
-  const metrics = decodeMetricFile(await readFile(fileStorage, getMetricPath(session.id, session.revision)));
+  const metrics = await readMetrics(fileStorage, session);
   assertFrameCount(session, metrics.torsoLen.length);
   return { ...samples, metrics };
 }
 
+export async function readMetrics(
+  fileStorage: FileStorage,
+  { id, revision }: Pick<Session, 'id' | 'revision'>,
+): Promise<MetricSeries> {
+  return decodeMetricFile(await readFile(fileStorage, getMetricPath(id, revision)));
+}
+
 /** Reads the frames that have been saved so far. */
-export async function readJointSamples(fileStorage: FileStorage, session: Session): Promise<JointSamples> {
+export async function readJointSamples(
+  fileStorage: FileStorage,
+  session: Pick<Session, 'id'>,
+): Promise<JointSamples> {
   return decodeSampleFile(await readFile(fileStorage, getSamplePath(session.id)));
 }
 

@@ -7,8 +7,15 @@ import { hasErrorCode } from '@/src/services/service-error';
 import { decodeJson, encodeJson } from './json-codec';
 import { encodeMetricFile } from './metric-codec';
 import { createSerialQueue } from './serial-queue';
-import { correctionsSchema, sessionSchema, UNSCORED_VERSION, type Session } from './session-schema';
-import { SessionNotFoundError } from './storage-errors';
+import {
+  correctionsSchema,
+  recoverableFieldsSchema,
+  sessionSchema,
+  UNSCORED_VERSION,
+  type RecoverableFields,
+  type Session,
+} from './session-schema';
+import { CorruptDataError, NewerFormatError, SessionNotFoundError } from './storage-errors';
 import {
   getMetricPath,
   getSessionDirectory,
@@ -37,15 +44,31 @@ export class SessionRepository {
     return decodeJson(key, text, sessionSchema);
   }
 
-  async readSwings({ id, revision }: Session): Promise<Swing[]> {
+  /** Reads the valid fields of a record that may be invalid or missing. Throws only `NewerFormatError`. */
+  async readRecoverableFields(sessionId: string): Promise<RecoverableFields> {
+    const key = getSessionKey('session', sessionId);
+    try {
+      return decodeJson(key, await this.keyValueStorage.getItem(key), recoverableFieldsSchema);
+    } catch (error) {
+      if (error instanceof NewerFormatError) throw error;
+      return {};
+    }
+  }
+
+  async readSwings({ id, revision }: Pick<Session, 'id' | 'revision'>): Promise<Swing[]> {
     const key = getSwingsKey(id, revision);
     return decodeJson(key, await this.keyValueStorage.getItem(key), swingsSchema);
   }
 
+  /** Invalid corrections count as none, because nothing can rebuild them and they must not prevent grading. */
   async readCorrections(sessionId: string): Promise<Corrections> {
     const key = getSessionKey('corrections', sessionId);
-    const text = await this.keyValueStorage.getItem(key);
-    return text === null ? NO_CORRECTIONS : decodeJson(key, text, correctionsSchema);
+    try {
+      return decodeJson(key, await this.keyValueStorage.getItem(key), correctionsSchema);
+    } catch (error) {
+      if (error instanceof CorruptDataError) return NO_CORRECTIONS;
+      throw error;
+    }
   }
 
   insertSession(session: Session): Promise<Session> {
@@ -58,29 +81,31 @@ export class SessionRepository {
     );
   }
 
-  /** Marks the scores as outdated first, so that the next launch re-grades if the caller does not finish. */
-  saveCorrections(sessionId: string, corrections: Corrections): Promise<void> {
-    return this.enqueueWrite(async () => {
-      await this.writeRecord({ ...(await this.readSession(sessionId)), scoringVersion: UNSCORED_VERSION });
-      await this.keyValueStorage.setItem(getSessionKey('corrections', sessionId), encodeJson(corrections));
-    });
-  }
-
-  /** Writes a new revision beside the current one. Writing the record is the commit point. */
-  saveAnalysis(sessionId: string, { swings, metrics, summary }: AnalysisResult): Promise<Session> {
+  /**
+   * Writes a new revision beside the current one. Writing the record is the commit point. Pass `newCorrections`
+   * when the result was computed from corrections other than the stored ones.
+   */
+  saveAnalysis(
+    sessionId: string,
+    { swings, metrics, summary }: AnalysisResult,
+    newCorrections?: Corrections,
+  ): Promise<Session> {
     return this.enqueueWrite(async () => {
       const previousSession = await this.readSession(sessionId);
       const revision = previousSession.revision + 1;
       await this.keyValueStorage.setItem(getSwingsKey(sessionId, revision), encodeJson(swings));
       await this.fileStorage.writeBytes(getMetricPath(sessionId, revision), encodeMetricFile(metrics));
-      const session = await this.writeRecord({
+      const session: Session = {
         ...previousSession,
         ...summary,
         frameCount: metrics.torsoLen.length,
+        excludedSwingCount: swings.length - summary.swingCount,
         status: 'ready',
         scoringVersion: SCORING_VERSION,
         revision,
-      });
+      };
+      if (newCorrections) await this.commitWithCorrections(previousSession, session, newCorrections);
+      else await this.writeRecord(session);
       // The result is committed, so this failure must not reject. The next launch deletes an unused revision.
       await this.deleteRevision(sessionId, previousSession.revision).catch(() => {});
       return session;
@@ -105,6 +130,28 @@ export class SessionRepository {
       }
       await this.keyValueStorage.removeItem(getSessionKey('deletion', sessionId));
     });
+  }
+
+  /**
+   * The record has `UNSCORED_VERSION` while it may disagree with the corrections, so that the next launch
+   * re-grades the session after a crash or a failed rollback.
+   */
+  private async commitWithCorrections(
+    previousSession: Session,
+    session: Session,
+    corrections: Corrections,
+  ): Promise<void> {
+    const key = getSessionKey('corrections', session.id);
+    const previousCorrections = await this.readCorrections(session.id);
+    await this.writeRecord({ ...previousSession, scoringVersion: UNSCORED_VERSION });
+    try {
+      await this.keyValueStorage.setItem(key, encodeJson(corrections));
+      await this.writeRecord(session);
+    } catch (error) {
+      await this.keyValueStorage.setItem(key, encodeJson(previousCorrections));
+      await this.writeRecord(previousSession);
+      throw error;
+    }
   }
 
   private async writeDeletionMarker(sessionId: string): Promise<void> {

@@ -37,6 +37,8 @@ export interface Session extends SessionSummary {
   height: number;
   /** The number of analysed frames, or 0 until the session is ready. Detects a truncated sample file. */
   frameCount: number;
+  /** The number of detections that the player marked as "Not a swing". */
+  excludedSwingCount: number;
   status: SessionStatus;
   /** The setting at the time of the first analysis, which re-grading reuses. */
   handedHint: HandedHint;
@@ -47,7 +49,7 @@ export interface Session extends SessionSummary {
 
 const slowMotionFactorSchema = z.literal(SLOW_MOTION_FACTORS);
 
-export const sessionSchema: z.ZodType<Session> = z.object({
+export const sessionSchema = z.object({
   id: z.uuid(),
   name: z.string(),
   createdAt: z.iso.datetime(),
@@ -69,12 +71,25 @@ export const sessionSchema: z.ZodType<Session> = z.object({
   keyNumberMedians: keyNumbersSchema,
   swingCount: z.int().nonnegative(),
   gradedSwingCount: z.int().nonnegative(),
+  excludedSwingCount: z.int().nonnegative().default(0),
   coaching: z.array(
     z.object({ kind: z.enum(['strength', 'focus']), component: z.enum(COMPONENT_NAMES), text: z.string() }),
   ),
   slowMotionFactor: slowMotionFactorSchema.default(1),
   slowMotionSuspected: z.boolean(),
+}) satisfies z.ZodType<Session>;
+
+/** The fields that a new analysis of the video cannot recompute. An invalid one parses as undefined. */
+export const recoverableFieldsSchema = z.object({
+  name: sessionSchema.shape.name.optional().catch(undefined),
+  createdAt: sessionSchema.shape.createdAt.optional().catch(undefined),
+  source: sessionSchema.shape.source.optional().catch(undefined),
+  handedHint: sessionSchema.shape.handedHint.optional().catch(undefined),
+  scoringVersion: sessionSchema.shape.scoringVersion.optional().catch(undefined),
+  revision: sessionSchema.shape.revision.optional().catch(undefined),
 });
+
+export type RecoverableFields = Partial<z.infer<typeof recoverableFieldsSchema>>;
 
 export const correctionsSchema: z.ZodType<Corrections> = z.object({
   slowMotionFactor: slowMotionFactorSchema.nullable(),

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { HANDED_HINTS } from '@/src/analysis/types';
 import type { KeyValueStorage } from '@/src/services/key-value-storage';
 
+import { assertNoNewerFormat } from './format-version';
 import { decodeJson, encodeJson } from './json-codec';
 
 const SETTINGS_KEY = 'settings';
@@ -17,6 +18,8 @@ export async function readSettings(keyValueStorage: KeyValueStorage): Promise<Se
   return text === null ? DEFAULT_SETTINGS : decodeJson(SETTINGS_KEY, text, settingsSchema);
 }
 
-export function writeSettings(keyValueStorage: KeyValueStorage, settings: Settings): Promise<void> {
-  return keyValueStorage.setItem(SETTINGS_KEY, encodeJson(settings));
+/** Throws `NewerFormatError` instead of replacing the settings of a later release. */
+export async function writeSettings(keyValueStorage: KeyValueStorage, settings: Settings): Promise<void> {
+  await assertNoNewerFormat([readSettings(keyValueStorage)]);
+  await keyValueStorage.setItem(SETTINGS_KEY, encodeJson(settings));
 }

@@ -1,6 +1,7 @@
 // Every key and path derives from a generated session id, never from text that a player entered.
 
 export const SESSIONS_DIRECTORY = 'sessions';
+export const VIDEO_FILE_PREFIX = 'video.';
 
 export type KeyKind = 'session' | 'swings' | 'corrections' | 'deletion';
 
@@ -35,7 +36,7 @@ export function getSessionDirectory(sessionId: string): string {
 /** AVFoundation selects its demuxer by file extension, so a known extension of `sourceFileName` is preserved. */
 export function getVideoPath(sessionId: string, sourceFileName: string): string {
   const extension = /\.(mov|m4v|3gp|webm|mkv)$/.exec(sourceFileName.toLowerCase())?.[1] ?? 'mp4';
-  return `${getSessionDirectory(sessionId)}/video.${extension}`;
+  return `${getSessionDirectory(sessionId)}/${VIDEO_FILE_PREFIX}${extension}`;
 }
 
 export function getThumbnailPath(sessionId: string): string {

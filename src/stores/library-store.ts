@@ -1,18 +1,25 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { setPeakExcluded } from '@/src/analysis/corrections';
-import type { SlowMotionFactor, Swing } from '@/src/analysis/types';
-import { loadLibrary, type UnreadableSession } from '@/src/sessions/load-library';
-import { regradeSession, type CorrectionsUpdate } from '@/src/sessions/regrade-session';
+import type { HandedHint, SlowMotionFactor, Swing } from '@/src/analysis/types';
+import { loadLibrary } from '@/src/sessions/load-library';
+import { readLibrary, type UnreadableSession } from '@/src/sessions/read-library';
+import { hasOutdatedScores, regradeSession, type CorrectionsUpdate } from '@/src/sessions/regrade-session';
+import { resetSession } from '@/src/sessions/reset-session';
+import { createDefaultSessionName } from '@/src/sessions/session-name';
 import type { WorkflowContext } from '@/src/sessions/workflow-context';
 import { createSerialQueue } from '@/src/storage/serial-queue';
 import type { Session } from '@/src/storage/session-schema';
+import { getDataErrorCause, type DataErrorCause } from '@/src/storage/storage-errors';
 
 export interface LibraryState {
   status: 'loading' | 'ready' | 'failed';
   /** Newest first, in every status. */
   sessions: Session[];
   unreadableSessions: UnreadableSession[];
+  /** Why the background re-grade failed, by session id. */
+  regradeFailures: Partial<Record<string, DataErrorCause>>;
+  /** Also starts re-grading outdated sessions in the background. Only the first call deletes or moves files. */
   loadLibrary(): Promise<void>;
   /** Shows a record that a workflow has already stored. */
   upsertSession(session: Session): void;
@@ -22,6 +29,8 @@ export interface LibraryState {
   setSwingExcluded(sessionId: string, swing: Swing, isExcluded: boolean): Promise<void>;
   /** Stores the video's speed and re-grades the session. Rejects on failure. */
   setSlowMotionFactor(sessionId: string, factor: SlowMotionFactor): Promise<void>;
+  /** Prepares a session, readable or not, for a new analysis. `handedHint` applies when its record has none. */
+  resetSession(sessionId: string, handedHint: HandedHint): Promise<Session>;
   /** Removes the record, video, thumbnail and samples. Rejects when the write fails. */
   deleteSession(sessionId: string): Promise<void>;
 }
@@ -30,6 +39,7 @@ export type LibraryStore = StoreApi<LibraryState>;
 
 export function createLibraryStore(context: WorkflowContext): LibraryStore {
   const enqueueRegrade = createSerialQueue();
+  let loadCount = 0;
 
   /** Each re-grade reads the corrections that the previous one stored. */
   function applyCorrection(sessionId: string, updateCorrections: CorrectionsUpdate): Promise<void> {
@@ -39,23 +49,51 @@ export function createLibraryStore(context: WorkflowContext): LibraryStore {
     });
   }
 
+  /** Enqueues one session at a time, so that a correction waits for at most one background re-grade. */
+  async function regradeOutdatedSessions(): Promise<void> {
+    for (const { id } of store.getState().sessions.filter(hasOutdatedScores)) {
+      await enqueueRegrade(() => regradeIfOutdated(id));
+    }
+  }
+
+  async function regradeIfOutdated(sessionId: string): Promise<void> {
+    const { sessions, upsertSession } = store.getState();
+    // A correction, a reset or a deletion may have preceded this task.
+    if (!sessions.some((session) => session.id === sessionId && hasOutdatedScores(session))) return;
+    try {
+      upsertSession(await regradeSession(context, sessionId));
+    } catch (error) {
+      store.setState(({ regradeFailures }) => ({
+        regradeFailures: { ...regradeFailures, [sessionId]: getDataErrorCause(error) },
+      }));
+    }
+  }
+
   const store = createStore<LibraryState>((set, get) => ({
     status: 'loading',
     sessions: [],
     unreadableSessions: [],
+    regradeFailures: {},
 
     async loadLibrary() {
       set({ status: 'loading' });
+      loadCount++;
       try {
-        const { sessions, unreadableSessions } = await loadLibrary(context);
+        const { sessions, unreadableSessions } = await (loadCount === 1
+          ? loadLibrary(context)
+          : readLibrary(context));
         set({ status: 'ready', sessions: sortNewestFirst(sessions), unreadableSessions });
+        void regradeOutdatedSessions();
       } catch {
         set({ status: 'failed' });
       }
     },
 
     upsertSession(session) {
-      set({ sessions: sortNewestFirst([session, ...excludeId(get().sessions, session.id)]) });
+      set({
+        sessions: sortNewestFirst([session, ...excludeId(get().sessions, session.id)]),
+        unreadableSessions: excludeId(get().unreadableSessions, session.id),
+      });
     },
 
     async renameSession(sessionId, name) {
@@ -68,6 +106,15 @@ export function createLibraryStore(context: WorkflowContext): LibraryStore {
 
     setSlowMotionFactor(sessionId, slowMotionFactor) {
       return applyCorrection(sessionId, (corrections) => ({ ...corrections, slowMotionFactor }));
+    },
+
+    resetSession(sessionId, handedHint) {
+      return enqueueRegrade(async () => {
+        const name = createDefaultSessionName(get().sessions.map((session) => session.name));
+        const session = await resetSession(context, sessionId, { name, handedHint });
+        get().upsertSession(session);
+        return session;
+      });
     },
 
     async deleteSession(sessionId) {

@@ -1,9 +1,15 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Session } from '@/src/storage/session-schema';
+import { getDataErrorCause, type DataErrorCause } from '@/src/storage/storage-errors';
 
 export type Resource<Value> =
-  { status: 'loading' } | { status: 'ready'; value: Value } | { status: 'failed'; error: unknown };
+  { status: 'loading' } | { status: 'ready'; value: Value } | { status: 'failed'; cause: DataErrorCause };
+
+/** Returns the cause of the first failed resource, or null when none has failed. */
+export function findFailureCause(...resources: Resource<unknown>[]): DataErrorCause | null {
+  return resources.find((resource) => resource.status === 'failed')?.cause ?? null;
+}
 
 export interface OpenSessionState<Value> {
   /** Keyed by session id. The previous revision's value stays until the next one has loaded. */
@@ -33,7 +39,7 @@ export function createOpenSessionStore<Value>(
     async function loadResource(session: Session): Promise<void> {
       const resource = await readValue(session).then(
         (value): Resource<Value> => ({ status: 'ready', value }),
-        (error: unknown): Resource<Value> => ({ status: 'failed', error }),
+        (error: unknown): Resource<Value> => ({ status: 'failed', cause: getDataErrorCause(error) }),
       );
       if (entries.get(session.id)?.revision === session.revision) setResource(session.id, resource);
     }

@@ -1,5 +1,8 @@
 import type { FileStorage } from '@/src/services/file-storage';
 
+/** The cache subdirectory of the fake camera's recordings. */
+export const CAMERA_DIRECTORY = 'Camera/';
+
 export interface FakeFileStorage extends FileStorage {
   /** App storage, keyed by relative path. */
   files: Map<string, Uint8Array>;
@@ -18,13 +21,21 @@ export function createFakeFileStorage(): FakeFileStorage {
     return [...files].filter(([filePath]) => filePath === path || filePath.startsWith(`${path}/`));
   }
 
+  function isRecordingUri(uri: string): boolean {
+    return uri.startsWith(storage.createTemporaryUri(CAMERA_DIRECTORY));
+  }
+
   const storage: FakeFileStorage = {
     files,
     temporaryFiles,
     documentDirectoryUri: 'file:///documents/',
     readUri: (uri) => temporaryFiles.get(uri) ?? files.get(uri.replace(storage.documentDirectoryUri, '')),
 
-    prepareStorage: async () => temporaryFiles.clear(),
+    async prepareStorage() {
+      for (const uri of [...temporaryFiles.keys()]) {
+        if (!isRecordingUri(uri)) temporaryFiles.delete(uri);
+      }
+    },
     getUri: (path) => storage.documentDirectoryUri + path,
     hasFile: async (path) => files.has(path),
     readBytes: async (path) => files.get(path)?.slice() ?? null,
@@ -51,6 +62,7 @@ export function createFakeFileStorage(): FakeFileStorage {
     getAvailableByteCount: async () => 20e9,
 
     createTemporaryUri: (fileName) => `file:///cache/${fileName}`,
+    listCachedRecordings: async () => [...temporaryFiles.keys()].filter(isRecordingUri),
     async moveTemporaryFile(uri, path) {
       const bytes = temporaryFiles.get(uri);
       if (!bytes) throw new Error(`No temporary file exists at uri=${uri}`);

@@ -6,15 +6,15 @@ import type { FakeFileStorage } from './fake-file-storage';
 /** A fake video file contains only the index of its pose track, so the track follows the file when it moves. */
 export interface FakeVideos {
   /** Returns the file's URI. A null `track` gives a file that is not a video. */
-  createTemporaryVideo(track: PoseTrack | null): string;
-  /** Throws the `video-unreadable` `ServiceError` when the file is missing or is not a video. */
+  createTemporaryVideo(track: PoseTrack | null, directory?: string): string;
+  /** Throws the `${directory}video-unreadable` `ServiceError` when the file is missing or is not a video. */
   getTrack(videoUri: string): PoseTrack;
 }
 
 export function createFakeVideos(fileStorage: FakeFileStorage): FakeVideos {
   const tracks: (PoseTrack | null)[] = [];
   return {
-    createTemporaryVideo(track) {
+    createTemporaryVideo(track, directory = '') {
       const trackIndex = tracks.push(track) - 1;
       const uri = fileStorage.createTemporaryUri(`video-${trackIndex}.mp4`);
       fileStorage.temporaryFiles.set(uri, new Uint8Array(Uint32Array.of(trackIndex).buffer));

@@ -29,6 +29,7 @@ export async function storeSession(
     width: 1280,
     height: 720,
     frameCount: 600,
+    excludedSwingCount: swings.filter(({ excluded }) => excluded).length,
     status: 'ready',
     handedHint: 'auto',
     scoringVersion: SCORING_VERSION,

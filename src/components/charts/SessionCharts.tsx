@@ -1,31 +1,29 @@
 import type { ReactElement } from 'react';
 
-import { ActionButton } from '@/src/components/ui/ActionButton';
-import { EmptyState } from '@/src/components/ui/EmptyState';
+import { SessionDataError } from '@/src/components/session/SessionDataError';
 import { LoadingState } from '@/src/components/ui/LoadingState';
-import { navigateBack } from '@/src/components/ui/navigate-back';
 import { useSessionSamples, useSwings } from '@/src/hooks/use-session-data';
 import type { Session } from '@/src/storage/session-schema';
+import { findFailureCause } from '@/src/stores/open-session-store';
 
 import { MetricChartList } from './MetricChartList';
 
 export function SessionCharts({ session }: { session: Session }): ReactElement {
   const samples = useSessionSamples(session);
   const swings = useSwings(session);
+  const failureCause = findFailureCause(samples, swings);
 
-  if (samples.status === 'failed' || swings.status === 'failed') {
+  if (failureCause) {
     return (
-      <EmptyState
-        icon="alert-circle"
+      <SessionDataError
+        sessionId={session.id}
+        cause={failureCause}
         title="We couldn't load your charts"
-        message="Go back and open this session again. If they still don't load, analyse the video again."
         testID="charts-error"
-      >
-        <ActionButton label="Go back" onPress={navigateBack} />
-      </EmptyState>
+      />
     );
   }
-  if (samples.status === 'loading' || swings.status === 'loading') {
+  if (samples.status !== 'ready' || swings.status !== 'ready') {
     return <LoadingState message="Drawing your charts…" />;
   }
   return <MetricChartList session={session} samples={samples.value} swings={swings.value} />;

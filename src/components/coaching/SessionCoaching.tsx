@@ -1,13 +1,12 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import { buildNextStep, NO_GRADED_SWINGS_MESSAGE } from '@/src/analysis/coaching';
 import { CaptureActions } from '@/src/components/capture/CaptureActions';
+import { AllSwingsExcludedState } from '@/src/components/session/AllSwingsExcludedState';
 import { useTabContentStyle } from '@/src/components/session/use-tab-content-style';
-import { ActionButton } from '@/src/components/ui/ActionButton';
 import { EmptyState } from '@/src/components/ui/EmptyState';
-import { LoadingState } from '@/src/components/ui/LoadingState';
+import { areAllSwingsExcluded } from '@/src/format/session-result';
 import { useSwings } from '@/src/hooks/use-session-data';
 import type { Session } from '@/src/storage/session-schema';
 
@@ -20,25 +19,8 @@ export function SessionCoaching({ session }: { session: Session }): ReactElement
   const swingsResource = useSwings(session);
   const swings = swingsResource.status === 'ready' ? swingsResource.value : [];
 
-  // Only the swings distinguish a session without detections from one whose detections are all excluded.
-  if (session.swingCount === 0 && swingsResource.status === 'loading') {
-    return <LoadingState message="Loading your coaching…" />;
-  }
-  if (swings.length > 0 && swings.every(({ excluded }) => excluded)) {
-    return (
-      <EmptyState
-        icon="school"
-        title="No swings to coach"
-        message="You marked everything in this clip as “Not a swing”. You can undo that in Strokes."
-        testID="all-swings-excluded"
-      >
-        <ActionButton
-          label="Open Strokes"
-          icon="list"
-          onPress={() => router.navigate({ pathname: '/session/[id]/strokes', params: { id: session.id } })}
-        />
-      </EmptyState>
-    );
+  if (areAllSwingsExcluded(session)) {
+    return <AllSwingsExcludedState icon="school" title="No swings to coach" />;
   }
   if (gradedSwingCount === 0) {
     return (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { SCORING_VERSION } from '@/src/analysis/analyze-samples';
 import { CaptureActions } from '@/src/components/capture/CaptureActions';
 import { useFloatingControlsPadding } from '@/src/components/shell/floating-controls';
 import { Chip } from '@/src/components/ui/Chip';
@@ -11,6 +12,7 @@ import { radii, spacing } from '@/src/theme/layout';
 
 import type { ComparisonMode } from './CompareHeader';
 import { ComparisonNumbers } from './ComparisonNumbers';
+import { IncomparableScoresState } from './IncomparableScoresState';
 import { SessionPairSelector } from './SessionPairSelector';
 import { SwingComparison } from './SwingComparison';
 import { useSessionPair } from './use-session-pair';
@@ -36,6 +38,10 @@ export function CompareContent({ mode }: { mode: ComparisonMode }): ReactElement
     );
   }
 
+  const incomparableSession = [pair.before, pair.after].find(
+    ({ scoringVersion }) => scoringVersion !== SCORING_VERSION,
+  );
+  const Comparison = mode === 'numbers' ? ComparisonNumbers : SwingComparison;
   return (
     <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
       {hasDeletedSelection && (
@@ -47,7 +53,11 @@ export function CompareContent({ mode }: { mode: ComparisonMode }): ReactElement
         />
       )}
       <SessionPairSelector pair={pair} isCompact={mode === 'swings'} onChange={selectPair} />
-      {mode === 'numbers' ? <ComparisonNumbers pair={pair} /> : <SwingComparison pair={pair} />}
+      {incomparableSession ? (
+        <IncomparableScoresState session={incomparableSession} />
+      ) : (
+        <Comparison pair={pair} />
+      )}
     </ScrollView>
   );
 }

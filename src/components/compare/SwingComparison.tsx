@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { SessionDataError } from '@/src/components/session/SessionDataError';
 import { ActionButton } from '@/src/components/ui/ActionButton';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { LoadingState } from '@/src/components/ui/LoadingState';
 import { useSessionSamples, useSwings } from '@/src/hooks/use-session-data';
 import type { Session } from '@/src/storage/session-schema';
-import type { Resource } from '@/src/stores/open-session-store';
+import { findFailureCause, type Resource } from '@/src/stores/open-session-store';
 
 import type { SessionPair } from './session-pair';
 import { SynchronizedSwings } from './SynchronizedSwings';
@@ -35,17 +36,19 @@ export function SwingComparison({ pair }: { pair: SessionPair }): ReactElement {
       </EmptyState>
     );
   }
-  if (before.status === 'failed' || after.status === 'failed') {
-    const { name } = before.status === 'failed' ? pair.before : pair.after;
+  const failureCause = findFailureCause(before, after);
+  if (failureCause) {
+    const { id, name } = before.status === 'failed' ? pair.before : pair.after;
     return (
-      <EmptyState
-        icon="alert-circle"
+      <SessionDataError
+        variant="card"
+        sessionId={id}
+        cause={failureCause}
         title={`We couldn't load the swings in “${name}”`}
-        message="Its scores are safe. Choose another session above, or import the clip again."
       />
     );
   }
-  if (before.status === 'loading' || after.status === 'loading') {
+  if (before.status !== 'ready' || after.status !== 'ready') {
     return <LoadingState message="Loading your swings…" />;
   }
 

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, Text, View } from 'react-native';
 
 import { CaptureCards } from '@/src/components/capture/CaptureCards';
 import { FilmingTipsPanel } from '@/src/components/capture/FilmingTipsPanel';
+import { UnreadableSessionCards } from '@/src/components/library/UnreadableSessionCards';
 import { useFloatingControlsPadding } from '@/src/components/shell/floating-controls';
 import { Panel } from '@/src/components/ui/Panel';
 import { SectionLabel } from '@/src/components/ui/SectionLabel';
@@ -15,6 +16,7 @@ export function EmptyHome(): ReactElement {
   const paddingBottom = useFloatingControlsPadding();
   return (
     <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]} testID="empty-home">
+      <UnreadableSessionCards maxVideoCount={1} />
       <Panel style={styles.introduction}>
         <SwingIllustration size={112} />
         <View style={styles.introductionText}>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { UnreadableSessionCards } from '@/src/components/library/UnreadableSessionCards';
 import { useFloatingControlsPadding } from '@/src/components/shell/floating-controls';
 import { useLibraryStore } from '@/src/hooks/use-stores';
 import { spacing } from '@/src/theme/layout';
@@ -23,6 +24,7 @@ export function HomeContent(): ReactElement {
   return (
     <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
       {unfinishedSession && <UnfinishedSessionCard session={unfinishedSession} />}
+      <UnreadableSessionCards maxVideoCount={1} />
       {latestSession && <LatestSessionCard session={latestSession} />}
       <HomeActions />
       <TrendSection sessions={sessions} />

@@ -4,6 +4,7 @@ import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { findLowestComponent } from '@/src/analysis/coaching';
 import type { ComponentName } from '@/src/analysis/types';
 import { describeScore, formatScore } from '@/src/format/numbers';
+import { ALL_SWINGS_EXCLUDED_LABEL, areAllSwingsExcluded } from '@/src/format/session-result';
 import { COMPONENT_LABELS } from '@/src/format/swings';
 import { VIDEO_SPEED_NEEDED_LABEL } from '@/src/format/video-speed';
 import type { Session } from '@/src/storage/session-schema';
@@ -51,18 +52,21 @@ export function SessionHighlights({ session }: { session: Session }): ReactEleme
   );
 }
 
-function explainMissingScore({ slowMotionSuspected, swingCount }: Session): {
+function explainMissingScore(session: Session): {
   title: string;
   advice: string;
 } {
-  if (slowMotionSuspected) {
+  if (session.slowMotionSuspected) {
     return {
       title: VIDEO_SPEED_NEEDED_LABEL,
       advice: 'This looks like slow motion. Tap to choose its speed.',
     };
   }
+  if (areAllSwingsExcluded(session)) {
+    return { title: ALL_SWINGS_EXCLUDED_LABEL, advice: 'You marked them all as “Not a swing”.' };
+  }
   return {
-    title: swingCount === 0 ? 'No swings found' : 'Not enough clear tracking',
+    title: session.swingCount === 0 ? 'No swings found' : 'Not enough clear tracking',
     advice: 'Film from the side with your whole body in frame.',
   };
 }

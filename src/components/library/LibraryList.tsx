@@ -11,7 +11,7 @@ import { textStyles } from '@/src/theme/typography';
 import { EmptyLibrary } from './EmptyLibrary';
 import { LibraryRow, type SwipedRow } from './LibraryRow';
 import { SessionSheets, type SessionSheetsHandle } from './SessionSheets';
-import { UnreadableSessionsNotice } from './UnreadableSessionsNotice';
+import { UnreadableSessionCards } from './UnreadableSessionCards';
 
 /** The height of the mounted rows, in viewport heights. */
 const RENDER_WINDOW_SIZE = 7;
@@ -35,8 +35,7 @@ export function LibraryList(): ReactElement {
         windowSize={RENDER_WINDOW_SIZE}
         ListHeaderComponent={
           <View style={styles.header}>
-            <UnreadableSessionsNotice cause="newer-format" />
-            <UnreadableSessionsNotice cause="corrupt" />
+            <UnreadableSessionCards />
             {sessions.length > 0 && (
               <View aria-hidden style={styles.hint}>
                 <Icon name="swap-horizontal" size={14} color={colors.textMuted} />

@@ -7,7 +7,9 @@ import { TouchTarget } from '@/src/components/ui/TouchTarget';
 import { formatSessionResult } from '@/src/format/session-result';
 import { formatDateAndTime } from '@/src/format/sessions';
 import { formatDuration } from '@/src/format/time';
+import { useRegradeFailure } from '@/src/hooks/use-sessions';
 import type { Session } from '@/src/storage/session-schema';
+import type { DataErrorCause } from '@/src/storage/storage-errors';
 import { colors } from '@/src/theme/colors';
 import { spacing } from '@/src/theme/layout';
 import { textStyles } from '@/src/theme/typography';
@@ -25,8 +27,8 @@ interface SessionListItemProps extends SecondaryActionProps {
 }
 
 export function SessionListItem({ session, ...targetProps }: SessionListItemProps): ReactElement {
-  const isReady = session.status === 'ready';
-  const isUnfinished = !isReady || session.slowMotionSuspected;
+  const regradeFailure = useRegradeFailure(session);
+  const isUnfinished = session.status !== 'ready' || session.slowMotionSuspected || regradeFailure !== null;
   return (
     <TouchTarget {...targetProps} testID="session-list-item">
       <Panel variant="opaque" style={styles.panel}>
@@ -39,13 +41,19 @@ export function SessionListItem({ session, ...targetProps }: SessionListItemProp
             {formatDateAndTime(session.createdAt)} · {formatDuration(session.durationMs)} clip
           </Text>
           <Text style={[textStyles.label, isUnfinished && styles.unfinishedResult]}>
-            {isReady ? formatSessionResult(session) : 'Tap to finish analysing'}
+            {describeStatus(session, regradeFailure)}
           </Text>
         </View>
         <ScoreRing score={session.medianScore} size="small" />
       </Panel>
     </TouchTarget>
   );
+}
+
+function describeStatus(session: Session, regradeFailure: DataErrorCause | null): string {
+  if (session.status !== 'ready') return 'Tap to finish analysing';
+  if (regradeFailure === 'newer-format') return 'Needs an app update';
+  return regradeFailure ? 'Scores out of date' : formatSessionResult(session);
 }
 
 const styles = StyleSheet.create({

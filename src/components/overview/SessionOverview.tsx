@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
+import { AllSwingsExcludedState } from '@/src/components/session/AllSwingsExcludedState';
 import { NoSwingsState } from '@/src/components/session/NoSwingsState';
+import { SessionDataError } from '@/src/components/session/SessionDataError';
 import { useTabContentStyle } from '@/src/components/session/use-tab-content-style';
 import { useOpenVideoSpeedSheet } from '@/src/components/session/video-speed-context';
 import { VideoSpeedCard } from '@/src/components/session/VideoSpeedCard';
+import { ALL_SWINGS_EXCLUDED_LABEL, areAllSwingsExcluded } from '@/src/format/session-result';
+import { useRegradeFailure } from '@/src/hooks/use-sessions';
 import type { Session } from '@/src/storage/session-schema';
 
 import { MetricMediansSection } from './MetricMediansSection';
@@ -15,10 +19,25 @@ import { TypicalSwingSection } from './TypicalSwingSection';
 export function SessionOverview({ session }: { session: Session }): ReactElement {
   const contentStyle = useTabContentStyle();
   const openVideoSpeedSheet = useOpenVideoSpeedSheet();
+  const regradeFailure = useRegradeFailure(session);
   const hasSwings = session.swingCount > 0;
+  const emptyState = areAllSwingsExcluded(session) ? (
+    <AllSwingsExcludedState icon="tennisball" title={ALL_SWINGS_EXCLUDED_LABEL} />
+  ) : (
+    <NoSwingsState />
+  );
   return (
     <ScrollView contentContainerStyle={contentStyle} testID="session-overview">
-      {hasSwings ? <ScoreSummary session={session} /> : <NoSwingsState />}
+      {regradeFailure && (
+        <SessionDataError
+          variant="card"
+          sessionId={session.id}
+          cause={regradeFailure}
+          title="These scores aren't in your trend"
+          testID="regrade-error"
+        />
+      )}
+      {hasSwings ? <ScoreSummary session={session} /> : emptyState}
       {hasSwings && session.slowMotionFactor !== 1 && <VideoSpeedCard onPress={openVideoSpeedSheet} />}
       {session.gradedSwingCount > 0 && <TypicalSwingSection summary={session} />}
       <MetricMediansSection medians={session.medians} />

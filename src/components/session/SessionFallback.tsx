@@ -7,27 +7,29 @@ import { navigateBack } from '@/src/components/ui/navigate-back';
 import { useLibraryStore } from '@/src/hooks/use-stores';
 import type { LibraryState } from '@/src/stores/library-store';
 
+import { SessionDataError } from './SessionDataError';
+
+const TITLE = "We couldn't open this session";
+
 const ERROR_MESSAGES = {
   'not-found': 'It may have been deleted. Go back and choose another session.',
   'not-analyzed': "Its analysis didn't finish. Go back and analyse the video again.",
-  corrupt: 'Its saved results are damaged. Analyse the video again to rebuild it.',
-  'newer-format': 'It was saved by a newer version of CourtCoil. Update the app to open it.',
   'library-failed': "Your saved sessions didn't load. Try again in a moment.",
 } as const;
+
+type FallbackCause = 'loading' | 'corrupt' | 'newer-format' | keyof typeof ERROR_MESSAGES;
 
 /** The loading or error state of a `sessionId` that has no ready session. */
 export function SessionFallback({ sessionId }: { sessionId: string }): ReactElement {
   const cause = useLibraryStore((library) => getFallbackCause(library, sessionId));
   const loadLibrary = useLibraryStore((library) => library.loadLibrary);
   if (cause === 'loading') return <LoadingState message="Opening your session…" />;
+  if (cause === 'corrupt' || cause === 'newer-format') {
+    return <SessionDataError sessionId={sessionId} cause={cause} title={TITLE} testID="session-error" />;
+  }
 
   return (
-    <EmptyState
-      icon="alert-circle"
-      title="We couldn't open this session"
-      message={ERROR_MESSAGES[cause]}
-      testID="session-error"
-    >
+    <EmptyState icon="alert-circle" title={TITLE} message={ERROR_MESSAGES[cause]} testID="session-error">
       {cause === 'library-failed' ? (
         <ActionButton label="Try again" icon="refresh" onPress={loadLibrary} />
       ) : (
@@ -37,9 +39,10 @@ export function SessionFallback({ sessionId }: { sessionId: string }): ReactElem
   );
 }
 
-function getFallbackCause(library: LibraryState, sessionId: string): 'loading' | keyof typeof ERROR_MESSAGES {
+function getFallbackCause(library: LibraryState, sessionId: string): FallbackCause {
   if (library.status === 'loading') return 'loading';
   if (library.status === 'failed') return 'library-failed';
   if (library.sessions.some(({ id }) => id === sessionId)) return 'not-analyzed';
-  return library.unreadableSessions.find(({ id }) => id === sessionId)?.cause ?? 'not-found';
+  const cause = library.unreadableSessions.find(({ id }) => id === sessionId)?.cause ?? 'not-found';
+  return cause === 'missing-record' ? 'not-analyzed' : cause;
 }

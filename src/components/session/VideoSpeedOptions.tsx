@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { SLOW_MOTION_FACTORS, type SlowMotionFactor } from '@/src/analysis/types';
 import { useLibraryStore } from '@/src/hooks/use-stores';
-import { hasErrorCode } from '@/src/services/service-error';
 import { useServices } from '@/src/services/services-context';
 import { spacing } from '@/src/theme/layout';
 
+import { describeSaveFailure } from './save-failure';
 import { useCurrentSession } from './session-context';
 import { VideoSpeedOption } from './VideoSpeedOption';
 
@@ -28,9 +28,7 @@ export function VideoSpeedOptions({ onSave }: { onSave?: () => void }): ReactEle
     } catch (error) {
       systemDialogs.showMessage({
         title: "Couldn't change the video speed",
-        message: hasErrorCode(error, 'storage-full')
-          ? 'Your phone is out of storage. Free up some space, then choose the speed again.'
-          : 'Nothing has changed. Try again, and if it keeps happening, analyse the video again.',
+        message: describeSaveFailure(error),
       });
     }
     // A later selection may still be pending.

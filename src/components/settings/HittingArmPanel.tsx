@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import type { HandedHint } from '@/src/analysis/types';
+import { describeSaveFailure } from '@/src/components/session/save-failure';
 import { Panel } from '@/src/components/ui/Panel';
 import { SegmentedControl } from '@/src/components/ui/SegmentedControl';
 import type { SelectionOption } from '@/src/components/ui/selection-props';
@@ -24,10 +25,10 @@ export function HittingArmPanel(): ReactElement {
   async function saveHandedHint(nextHint: HandedHint): Promise<void> {
     try {
       await setHandedHint(nextHint);
-    } catch {
+    } catch (error) {
       systemDialogs.showMessage({
         title: "Couldn't save your hitting arm",
-        message: 'Check that your phone has free storage, then try again.',
+        message: describeSaveFailure(error),
       });
     }
   }

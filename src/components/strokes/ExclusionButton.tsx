@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import type { Swing } from '@/src/analysis/types';
+import { describeSaveFailure } from '@/src/components/session/save-failure';
 import { formatSwingTitle } from '@/src/format/swings';
 import { useLibraryStore } from '@/src/hooks/use-stores';
 import { useServices } from '@/src/services/services-context';
@@ -33,10 +34,10 @@ export function ExclusionButton({ sessionId, swing }: { sessionId: string; swing
     try {
       await setSwingExcluded(sessionId, swing, !swing.excluded);
       AccessibilityInfo.announceForAccessibility(`${formatSwingTitle(swing)} ${outcome}`);
-    } catch {
+    } catch (error) {
       systemDialogs.showMessage({
         title: "Couldn't save that change",
-        message: 'Check that your phone has free space, then try again.',
+        message: describeSaveFailure(error),
       });
     }
     setIsSaving(false);

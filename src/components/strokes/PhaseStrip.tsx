@@ -29,7 +29,7 @@ export function PhaseStrip({ session, swing }: { session: Session; swing: Swing 
   if (samples.status === 'failed') {
     return (
       <Text style={styles.error}>
-        We couldn&apos;t load your positions for this swing. Import the clip again to see them.
+        We couldn&apos;t load your positions for this swing. Open Charts to analyse the video again.
       </Text>
     );
   }

@@ -4,8 +4,8 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 
 import type { Swing } from '@/src/analysis/types';
 import { NoSwingsState } from '@/src/components/session/NoSwingsState';
+import { SessionDataError } from '@/src/components/session/SessionDataError';
 import { useTabContentStyle } from '@/src/components/session/use-tab-content-style';
-import { EmptyState } from '@/src/components/ui/EmptyState';
 import { LoadingState } from '@/src/components/ui/LoadingState';
 import { useSwings } from '@/src/hooks/use-session-data';
 import type { Session } from '@/src/storage/session-schema';
@@ -25,10 +25,10 @@ export function SwingList({ session }: { session: Session }): ReactElement {
   if (swings.status === 'loading') return <LoadingState message="Loading your swings…" />;
   if (swings.status === 'failed') {
     return (
-      <EmptyState
-        icon="alert-circle"
+      <SessionDataError
+        sessionId={session.id}
+        cause={swings.cause}
         title="We couldn't load your swings"
-        message="Go back and open this session again. If they still don't load, analyse the video again."
         testID="swing-list-error"
       />
     );

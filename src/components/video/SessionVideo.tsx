@@ -7,6 +7,7 @@ import { LoadingState } from '@/src/components/ui/LoadingState';
 import { useSessionSamples, useSwings } from '@/src/hooks/use-session-data';
 import { useServices } from '@/src/services/services-context';
 import type { Session } from '@/src/storage/session-schema';
+import { findFailureCause } from '@/src/stores/open-session-store';
 
 import { VideoReview } from './VideoReview';
 
@@ -40,6 +41,7 @@ export function SessionVideo({ session }: { session: Session }): ReactElement {
       key={retryCount}
       session={session}
       analysis={isAnalysisReady ? { samples: samples.value, swings: swings.value } : null}
+      failureCause={findFailureCause(samples, swings)}
       onRetry={() => setRetryCount(retryCount + 1)}
     />
   );

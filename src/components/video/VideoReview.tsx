@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, Text, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
+import { SessionDataError } from '@/src/components/session/SessionDataError';
 import { useTabContentStyle } from '@/src/components/session/use-tab-content-style';
 import { ActionButton } from '@/src/components/ui/ActionButton';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { Panel } from '@/src/components/ui/Panel';
 import { useServices } from '@/src/services/services-context';
 import type { Session } from '@/src/storage/session-schema';
-import { colors } from '@/src/theme/colors';
+import type { DataErrorCause } from '@/src/storage/storage-errors';
 import { spacing } from '@/src/theme/layout';
 import { textStyles } from '@/src/theme/typography';
 
@@ -27,11 +28,13 @@ interface VideoReviewProps {
   session: Session;
   /** Null when the stored samples or swings are unreadable. */
   analysis: VideoAnalysis | null;
+  /** Why `analysis` is null. */
+  failureCause: DataErrorCause | null;
   onRetry: () => void;
 }
 
 /** The video stays fixed while the controls and values scroll below it. */
-export function VideoReview({ session, analysis, onRetry }: VideoReviewProps): ReactElement {
+export function VideoReview({ session, analysis, failureCause, onRetry }: VideoReviewProps): ReactElement {
   const { fileStorage } = useServices();
   const { player, playback } = usePlayback(fileStorage.getUri(session.videoPath), {
     durationMs: session.durationMs,
@@ -75,20 +78,22 @@ export function VideoReview({ session, analysis, onRetry }: VideoReviewProps): R
       />
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={[contentStyle, styles.content]}>
         <ReviewControls playback={playback} durationMs={session.durationMs} swings={swings} loop={loop} />
-        {analysis ? (
+        {analysis && (
           <>
             <CurrentSwingPanel playback={playback} swings={displayedSwings} />
             <Panel style={styles.readout}>
               <FrameReadout playback={playback} samples={analysis.samples} />
             </Panel>
           </>
-        ) : (
-          <Panel accessible color={colors.warning} style={styles.warning} testID="skeleton-error">
-            <Text style={textStyles.cardTitle}>{"We couldn't load the skeleton"}</Text>
-            <Text style={textStyles.body}>
-              You can still watch the clip. Import it again to rebuild the tracking.
-            </Text>
-          </Panel>
+        )}
+        {failureCause && (
+          <SessionDataError
+            variant="card"
+            sessionId={session.id}
+            cause={failureCause}
+            title="We couldn't load the skeleton"
+            testID="skeleton-error"
+          />
         )}
       </ScrollView>
     </>
@@ -99,5 +104,4 @@ const styles = StyleSheet.create({
   video: { marginTop: spacing.lg, marginHorizontal: spacing.lg, marginBottom: spacing.xs },
   content: { paddingTop: spacing.sm },
   readout: { paddingVertical: spacing.sm },
-  warning: { gap: spacing.xs },
 });
