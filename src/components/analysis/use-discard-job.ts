@@ -23,8 +23,8 @@ const GRADED_IMPORT_CONFIRMATION: ConfirmationRequest = {
 };
 
 /**
- * Returns the handler of Cancel and Discard, which asks for confirmation unless the session is an import that was
- * never graded. Back navigation may be accidental, so during a job it is blocked and always asks for confirmation.
+ * Returns the handler of Cancel and Discard, which asks for confirmation unless the session is an import that
+ * was never graded. Back navigation during a job may be accidental, so it always asks for confirmation.
  */
 export function useDiscardJob(job: AnalysisJob): () => Promise<void> {
   const { systemDialogs } = useServices();
