@@ -130,7 +130,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
   },
-  title: { ...textStyles.sheetTitle, flex: 1 },
+  title: { ...textStyles.sheetTitle, flex: 1, minWidth: 0 },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
   listContainer: { flexShrink: 1 },
 });

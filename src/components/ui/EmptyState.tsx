@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.xl,
   },
-  title: { ...textStyles.sheetTitle, marginTop: spacing.md, textAlign: 'center' },
+  title: { ...textStyles.sheetTitle, alignSelf: 'stretch', marginTop: spacing.md, textAlign: 'center' },
   message: { ...textStyles.body, maxWidth: MAX_CONTENT_WIDTH, textAlign: 'center' },
   actions: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, gap: spacing.md, marginTop: spacing.xl },
 });
