@@ -136,7 +136,7 @@ test('offers to delete a session whose record is corrupt', async () => {
   await services.keyValueStorage.setItem(getSessionKey('session', services.generateUuid()), '{');
   await renderApp(services, '/library');
 
-  await pressButton('Delete 1 session');
+  await pressButton('Delete');
 
   expect(listStoredData(services)).toEqual([]);
 });

@@ -27,6 +27,12 @@ test('Overview points to Strokes', async () => {
   expect(screen).toHavePathname(`${sessionPath}/strokes`);
 });
 
+test('Video says that no swings are counted', async () => {
+  await selectTab('Video');
+
+  expect(screen.getByTestId('current-swing')).toHaveTextContent(/No swings counted/);
+});
+
 test.each([
   { route: '/', testID: 'latest-session-card' },
   { route: '/library', testID: 'session-list-item' },

@@ -17,7 +17,7 @@ const CORRUPT_RECORD_TEXT = {
 const MISSING_RECORD_TEXT = {
   icon: 'videocam',
   title: 'We kept your video',
-  message: "It's safe on your phone, but it has no scores yet.",
+  message: "It's saved on your phone. Analyse it to get your scores.",
 } as const;
 
 const DELETION_CONFIRMATION = {

@@ -6,6 +6,7 @@ import type { Swing } from '@/src/analysis/types';
 import { ScoreRing } from '@/src/components/score/ScoreRing';
 import { IconBadge } from '@/src/components/ui/IconBadge';
 import { Panel } from '@/src/components/ui/Panel';
+import { ALL_SWINGS_EXCLUDED_LABEL } from '@/src/format/session-result';
 import { formatSwingDetails, formatSwingTitle } from '@/src/format/swings';
 import { findSwingAtTime } from '@/src/overlay/timeline';
 import { colors } from '@/src/theme/colors';
@@ -15,14 +16,22 @@ import { textStyles } from '@/src/theme/typography';
 
 import type { PlaybackStore } from './playback-store';
 
+const ALL_EXCLUDED_LABELS = { title: ALL_SWINGS_EXCLUDED_LABEL, details: 'Undo “Not a swing” in Strokes.' };
+
 interface CurrentSwingPanelProps {
   playback: PlaybackStore;
   swings: readonly Swing[];
+  /** Whether `swings` is empty because the player excluded every detection. */
+  areAllExcluded: boolean;
 }
 
-export function CurrentSwingPanel({ playback, swings }: CurrentSwingPanelProps): ReactElement {
+export function CurrentSwingPanel({
+  playback,
+  swings,
+  areAllExcluded,
+}: CurrentSwingPanelProps): ReactElement {
   const swing = useStore(playback, ({ timeMs }) => findSwingAtTime(swings, timeMs));
-  const { title, details } = getLabels(swing, swings.length);
+  const { title, details } = areAllExcluded ? ALL_EXCLUDED_LABELS : getLabels(swing, swings.length);
 
   return (
     <Panel

@@ -7,11 +7,11 @@ import { useTabContentStyle } from '@/src/components/session/use-tab-content-sty
 import { ActionButton } from '@/src/components/ui/ActionButton';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { Panel } from '@/src/components/ui/Panel';
+import { areAllSwingsExcluded } from '@/src/format/session-result';
 import { useServices } from '@/src/services/services-context';
 import type { Session } from '@/src/storage/session-schema';
 import type { DataErrorCause } from '@/src/storage/storage-errors';
 import { spacing } from '@/src/theme/layout';
-import { textStyles } from '@/src/theme/typography';
 
 import { CurrentSwingPanel } from './CurrentSwingPanel';
 import { FrameReadout } from './FrameReadout';
@@ -80,7 +80,11 @@ export function VideoReview({ session, analysis, failureCause, onRetry }: VideoR
         <ReviewControls playback={playback} durationMs={session.durationMs} swings={swings} loop={loop} />
         {analysis && (
           <>
-            <CurrentSwingPanel playback={playback} swings={displayedSwings} />
+            <CurrentSwingPanel
+              playback={playback}
+              swings={displayedSwings}
+              areAllExcluded={areAllSwingsExcluded(session)}
+            />
             <Panel style={styles.readout}>
               <FrameReadout playback={playback} samples={analysis.samples} />
             </Panel>
