@@ -1,8 +1,9 @@
 import type { PoseTrack } from '@/src/analysis/pose-track';
 import { readJointSamples } from '@/src/storage/sample-storage';
-import { createAppStores, type AppStores } from '@/src/stores/app-stores';
+import type { AppStores } from '@/src/stores/app-stores';
 import { createFakeServices, type FakeServices } from '@/test/fakes/fake-services';
 import { generatePlayerTrack } from '@/test/fixtures/player-track';
+import { launchStores } from '@/test/support/device-sessions';
 
 // Drives the stores without a screen. Every function requires fake timers.
 
@@ -17,10 +18,8 @@ export function getFrameTimeMs(frameIndex: number) {
   return TRACK.frames[frameIndex].tMs;
 }
 
-export async function launchStores(services = createFakeServices()): Promise<Launch> {
-  const stores = createAppStores(services);
-  await stores.library.getState().loadLibrary();
-  return { ...stores, services };
+export async function createLaunch(services = createFakeServices()): Promise<Launch> {
+  return { ...(await launchStores(services)), services };
 }
 
 /** Resolves when the job has ended or is blocked. */
@@ -58,7 +57,7 @@ export async function countSavedFrames({ services, analysis }: Launch) {
 
 /** Compares every stored byte and value, apart from the creation time, with an import that had no fault. */
 export async function expectUninterruptedResult({ services }: Launch) {
-  const reference = await launchStores();
+  const reference = await createLaunch();
   await runImport(reference);
 
   expect(reference.analysis.getState().job).toMatchObject({ session: { gradedSwingCount: 1 } });

@@ -1,7 +1,7 @@
 import { generatePlayerTrack } from '@/test/fixtures/player-track';
 import { listStoredData } from '@/test/support/stored-data';
 
-import { blockEstimate, launchStores, runImport, runRetry, TRACK, type Launch } from './analysis-actions';
+import { blockEstimate, createLaunch, runImport, runRetry, TRACK, type Launch } from './analysis-actions';
 import { recordServiceCalls, runDuringServiceCall } from './service-calls';
 
 jest.useFakeTimers();
@@ -9,7 +9,7 @@ jest.useFakeTimers();
 let launch: Launch;
 
 beforeEach(async () => {
-  launch = await launchStores();
+  launch = await createLaunch();
 });
 
 const NOTHING_REMAINING = { job: { status: 'idle' }, sessions: [], storedData: [], openReaderCount: 0 };
@@ -38,7 +38,7 @@ test.each([
     expect(callNames).toContain('estimate');
 
     for (const [callIndex, callName] of callNames.entries()) {
-      const cancelledLaunch = await launchStores();
+      const cancelledLaunch = await createLaunch();
       const { services, analysis } = cancelledLaunch;
       services.poseEstimator.getFault = () => fault;
       runDuringServiceCall(services, callIndex, analysis.getState().cancelAnalysis);
@@ -62,7 +62,7 @@ test('a cancelled job that ends late does not affect the next job', async () => 
   await cancellation;
 
   expect(launch.analysis.getState().job).toEqual({ status: 'completed', session: nextSession });
-  expect((await launchStores(launch.services)).library.getState().sessions).toEqual([nextSession]);
+  expect((await createLaunch(launch.services)).library.getState().sessions).toEqual([nextSession]);
 });
 
 describe('an interrupted session', () => {
@@ -72,7 +72,7 @@ describe('an interrupted session', () => {
     blockEstimate(launch.services, 30);
     await runImport(launch);
     launch.services.frameSource.openReaders.clear();
-    launch = await launchStores(launch.services);
+    launch = await createLaunch(launch.services);
     sessionId = launch.library.getState().sessions[0].id;
   });
 

@@ -8,7 +8,7 @@ import {
   countSavedFrames,
   expectUninterruptedResult,
   getFrameTimeMs,
-  launchStores,
+  createLaunch,
   runImport,
   type Launch,
 } from './analysis-actions';
@@ -18,7 +18,7 @@ jest.useFakeTimers();
 let launch: Launch;
 
 beforeEach(async () => {
-  launch = await launchStores();
+  launch = await createLaunch();
 });
 
 async function returnToForeground() {

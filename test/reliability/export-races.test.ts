@@ -1,6 +1,6 @@
 import { listStoredData } from '@/test/support/stored-data';
 
-import { launchStores, runImport, type Launch } from './analysis-actions';
+import { createLaunch, runImport, type Launch } from './analysis-actions';
 import { recordServiceCalls, runDuringServiceCall } from './service-calls';
 
 jest.useFakeTimers();
@@ -8,7 +8,7 @@ jest.useFakeTimers();
 let callNames: string[];
 
 async function launchWithSession() {
-  const launch = await launchStores();
+  const launch = await createLaunch();
   await runImport(launch);
   return launch;
 }

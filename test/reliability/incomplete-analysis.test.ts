@@ -4,7 +4,7 @@ import {
   countSavedFrames,
   expectUninterruptedResult,
   getFrameTimeMs,
-  launchStores,
+  createLaunch,
   runImport,
   runRetry,
   TRACK,
@@ -18,7 +18,7 @@ let launch: Launch;
 const getJob = () => launch.analysis.getState().job;
 
 beforeEach(async () => {
-  launch = await launchStores();
+  launch = await createLaunch();
 });
 
 function failEstimates(firstFrameIndex: number, frameCount = Infinity) {
@@ -42,7 +42,7 @@ describe('a detector that stops working at frameIndex=90', () => {
   });
 
   test('fails the job again after a relaunch and Resume', async () => {
-    launch = await launchStores(launch.services);
+    launch = await createLaunch(launch.services);
 
     await runRetry(launch);
 

@@ -6,7 +6,7 @@ import {
   blockEstimate,
   expectUninterruptedResult,
   getFrameTimeMs,
-  launchStores,
+  createLaunch,
   runImport,
   runRetry,
   type Launch,
@@ -17,10 +17,10 @@ const FRAME_BYTE_LENGTH = VALUES_PER_FRAME * Float32Array.BYTES_PER_ELEMENT;
 jest.useFakeTimers();
 
 async function relaunchAfterKill(frameIndex: number) {
-  const killedLaunch = await launchStores();
+  const killedLaunch = await createLaunch();
   blockEstimate(killedLaunch.services, frameIndex);
   await runImport(killedLaunch);
-  return launchStores(killedLaunch.services);
+  return createLaunch(killedLaunch.services);
 }
 
 test.each([0, 59, 60, 90, 149])(

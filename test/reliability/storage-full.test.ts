@@ -2,7 +2,7 @@ import { listStoredData } from '@/test/support/stored-data';
 
 import {
   expectUninterruptedResult,
-  launchStores,
+  createLaunch,
   runImport,
   runRetry,
   type Launch,
@@ -15,7 +15,7 @@ jest.useFakeTimers();
 async function collectFailedImports(status: 'rejected' | 'failed') {
   const imports: { launch: Launch; freeStorage: () => void }[] = [];
   for (let writeCount = 0; ; writeCount++) {
-    const launch = await launchStores();
+    const launch = await createLaunch();
     const freeStorage = fillStorageAfter(launch.services, writeCount);
     await runImport(launch);
     const { job } = launch.analysis.getState();
@@ -30,7 +30,7 @@ async function collectFailedImports(status: 'rejected' | 'failed') {
 describe('storage that fills at each write of the copy', () => {
   test('leaves no partial data after a relaunch', async () => {
     for (const { launch } of await collectFailedImports('rejected')) {
-      await launchStores(launch.services);
+      await createLaunch(launch.services);
 
       expect(listStoredData(launch.services)).toEqual([]);
     }
@@ -61,7 +61,7 @@ describe('storage that fills at each write of the analysis', () => {
   test('gives the uninterrupted result after a failed Retry and a relaunch on the full device', async () => {
     for (const { launch, freeStorage } of await collectFailedImports('failed')) {
       await runRetry(launch);
-      const nextLaunch = await launchStores(launch.services);
+      const nextLaunch = await createLaunch(launch.services);
       freeStorage();
 
       await runRetry(nextLaunch);
