@@ -1,3 +1,4 @@
+import { formatMarkdownTable } from '@/scripts/markdown-table';
 import type { Figure } from './measures';
 
 export interface Target {
@@ -44,7 +45,6 @@ function formatTarget({ operator, value, limit }: Target): string {
   return `${operator} ${value}${limit === undefined ? '' : ` (limit ${limit})`}`;
 }
 
-/** Returns a Markdown table with aligned columns. */
 export function formatTable(rows: Row[]): string {
   const header = ['Measure', 'Figure', 'Target', 'Sample size', 'Status'];
   const body = rows.map((row) => [
@@ -54,8 +54,5 @@ export function formatTable(rows: Row[]): string {
     String(row.figure.sampleSize),
     getRowStatus(row),
   ]);
-  const widths = header.map((_, index) => Math.max(...[header, ...body].map((cells) => cells[index].length)));
-  return [header, widths.map((width) => '-'.repeat(width)), ...body]
-    .map((cells) => `| ${cells.map((cell, index) => cell.padEnd(widths[index])).join(' | ')} |`)
-    .join('\n');
+  return formatMarkdownTable(header, body);
 }

@@ -87,6 +87,15 @@ export function convertVisionLandmarks(values: readonly number[], frameSize: Siz
   });
 }
 
+/** Converts the poses of one frame, and omits those for which `convertLandmarks` returns null. */
+export function convertPoses(
+  poses: readonly (readonly number[])[],
+  frameSize: Size,
+  convertLandmarks: (values: readonly number[], frameSize: Size) => Person | null,
+): Person[] {
+  return poses.map((values) => convertLandmarks(values, frameSize)).filter((person) => person !== null);
+}
+
 function assertValueCount(values: readonly number[], expectedCount: number): void {
   if (values.length !== expectedCount) {
     throw new RangeError(`Expected ${expectedCount} landmark values, got values.length=${values.length}`);

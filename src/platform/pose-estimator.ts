@@ -2,7 +2,11 @@ import { Platform } from 'react-native';
 
 import type { PoseResult, StrokeMediaModule } from '@/modules/stroke-media';
 import type { Person } from '@/src/analysis/joints';
-import { convertMediaPipeLandmarks, convertVisionLandmarks } from '@/src/analysis/pose-landmarks';
+import {
+  convertMediaPipeLandmarks,
+  convertPoses,
+  convertVisionLandmarks,
+} from '@/src/analysis/pose-landmarks';
 import type { PoseEstimator } from '@/src/services/pose-estimator';
 
 import { convertStrokeMediaError } from './native-errors';
@@ -21,8 +25,6 @@ export function createPoseEstimator(strokeMedia: StrokeMediaModule): PoseEstimat
   };
 }
 
-export function convertPoseResult({ width, height, poses }: PoseResult): Person[] {
-  return poses
-    .map((values) => convertLandmarks(values, { width, height }))
-    .filter((person) => person !== null);
+export function convertPoseResult(result: PoseResult): Person[] {
+  return convertPoses(result.poses, result, convertLandmarks);
 }

@@ -10,9 +10,8 @@ import { textStyles } from '@/src/theme/typography';
 import { ChartPanel } from './ChartPanel';
 import { LineChart } from './LineChart';
 import type { MetricChart } from './metric-charts';
-import { buildMetricModel, type ChartTimeline } from './metric-model';
+import { buildMetricModel, measureLines, type ChartTimeline } from './metric-model';
 import { describeLine, describeMetricChart, formatMetricParts, type MeasuredLine } from './metric-text';
-import { computeSeriesStatistics } from './series-statistics';
 import { SeriesSummary } from './SeriesSummary';
 
 const CHART_HEIGHT = 190;
@@ -25,14 +24,7 @@ interface MetricChartCardProps {
 
 export function MetricChartCard({ chart, timeline, medians }: MetricChartCardProps): ReactElement {
   const { id, title, caption, badge, minYSpan } = chart;
-  const lines = useMemo(
-    () =>
-      chart.lines.map((line) => ({
-        ...line,
-        ...computeSeriesStatistics(timeline.samples.metrics[line.name]),
-      })),
-    [chart, timeline],
-  );
+  const lines = useMemo(() => measureLines(timeline, chart.lines), [chart, timeline]);
   const model = useMemo(() => buildMetricModel(timeline, lines, minYSpan), [timeline, lines, minYSpan]);
 
   return (

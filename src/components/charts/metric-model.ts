@@ -8,6 +8,7 @@ import { formatDuration, formatTimestamp } from '@/src/format/time';
 import type { ChartModel, Domain, TooltipContent } from './chart-model';
 import type { MetricLine } from './metric-charts';
 import { formatMetricParts, type MeasuredLine } from './metric-text';
+import { computeSeriesStatistics } from './series-statistics';
 
 const MAX_TICK_INTERVAL_COUNT = 5;
 const MAX_TICK_STEP_MS = 60_000;
@@ -37,6 +38,10 @@ export function buildChartTimeline(
     durationMs,
     swings: swings.filter((swing) => !swing.excluded),
   };
+}
+
+export function measureLines({ samples }: ChartTimeline, lines: readonly MetricLine[]): MeasuredLine[] {
+  return lines.map((line) => ({ ...line, ...computeSeriesStatistics(samples.metrics[line.name]) }));
 }
 
 /** Returns null when no line has a value. */
