@@ -1,8 +1,8 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/src/components/ui/Icon';
+import { ThumbnailImage } from '@/src/components/ui/ThumbnailImage';
 import { useServices } from '@/src/services/services-context';
 import type { Session } from '@/src/storage/session-schema';
 import { colors } from '@/src/theme/colors';
@@ -20,7 +20,7 @@ export function SessionThumbnail({ session, style }: SessionThumbnailProps): Rea
   return (
     <View style={[styles.thumbnail, style]}>
       <Icon name="film" size={24} color={colors.textMuted} />
-      <Image source={fileStorage.getUri(session.thumbPath)} style={StyleSheet.absoluteFill} />
+      <ThumbnailImage source={fileStorage.getUri(session.thumbPath)} style={StyleSheet.absoluteFill} />
     </View>
   );
 }

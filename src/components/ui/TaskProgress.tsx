@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
@@ -11,6 +10,7 @@ import { ActionButton } from './ActionButton';
 import { Icon } from './Icon';
 import { Panel } from './Panel';
 import { ProgressBar } from './ProgressBar';
+import { ThumbnailImage } from './ThumbnailImage';
 
 interface TaskProgressProps {
   title: string;
@@ -47,8 +47,8 @@ export function TaskProgress({
             <Icon name="film" size={40} color={colors.textMuted} />
             {thumbnailUri && (
               <>
-                <Image source={thumbnailUri} blurRadius={24} style={StyleSheet.absoluteFill} />
-                <Image source={thumbnailUri} contentFit="contain" style={styles.fittedImage} />
+                <ThumbnailImage source={thumbnailUri} blurRadius={24} style={StyleSheet.absoluteFill} />
+                <ThumbnailImage source={thumbnailUri} contentFit="contain" style={styles.fittedImage} />
               </>
             )}
           </Panel>
