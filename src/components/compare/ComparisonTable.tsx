@@ -70,9 +70,10 @@ const styles = StyleSheet.create({
   labelCell: { width: '47%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fullWidth: { width: '100%' },
   label: { ...textStyles.bodyStrong, flex: 1 },
-  cell: { flex: 1, textAlign: 'center' },
+  // Yoga has no automatic minimum width, so a cell with a `flexBasis` of 0 would collapse instead of wrapping.
+  cell: { flexGrow: 1, flexBasis: '16%', textAlign: 'center' },
   beforeValue: { ...textStyles.numberSmall, color: colors.textSecondary },
-  deltaCell: { flex: 1.15, alignItems: 'center' },
+  deltaCell: { flexGrow: 1, flexBasis: '18.5%', alignItems: 'center' },
   deltaHeading: { ...textStyles.caption, textAlign: 'center' },
   footnote: { ...textStyles.caption, paddingVertical: spacing.md },
 });
