@@ -13,7 +13,11 @@ export function PickerOverlay(): ReactElement | null {
   if (!isPicking) return null;
 
   return (
-    <Animated.View aria-modal entering={FadeIn.duration(durationsMs.slow)} style={styles.overlay}>
+    <Animated.View
+      accessibilityViewIsModal
+      entering={FadeIn.duration(durationsMs.slow)}
+      style={styles.overlay}
+    >
       <LoadingState message="Getting your video…" />
     </Animated.View>
   );

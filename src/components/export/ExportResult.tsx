@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, ActivityIndicator, ScrollView, StyleSheet, Text, View } from 'react-native';
 
 import { SessionThumbnail } from '@/src/components/library/SessionThumbnail';
 import { ActionButton } from '@/src/components/ui/ActionButton';
@@ -21,6 +21,12 @@ interface ExportResultProps {
 }
 
 export function ExportResult({ session, isSaved }: ExportResultProps): ReactElement {
+  const title = isSaved ? 'Saved to Photos' : 'Saving to Photos…';
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
   return (
     <>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
@@ -29,8 +35,8 @@ export function ExportResult({ session, isSaved }: ExportResultProps): ReactElem
         ) : (
           <ActivityIndicator size="large" color={colors.primary} style={styles.spinner} />
         )}
-        <Text role="heading" aria-live="polite" style={styles.title}>
-          {isSaved ? 'Saved to Photos' : 'Saving to Photos…'}
+        <Text role="heading" style={styles.title}>
+          {title}
         </Text>
         <Text style={styles.message}>With your skeleton, angles and swing scores.</Text>
         <Panel style={styles.card}>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { BlurBackdrop } from '@/src/components/ui/BlurBackdrop';
+import { TAB_LIST_PROPS } from '@/src/components/ui/tab-list-props';
 import { TouchTarget } from '@/src/components/ui/TouchTarget';
 import { colors } from '@/src/theme/colors';
 import { radii, spacing } from '@/src/theme/layout';
@@ -21,7 +22,7 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }: Botto
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom: insets.bottom + FLOATING_MARGIN }]}>
+    <View {...TAB_LIST_PROPS} style={[styles.bar, { bottom: insets.bottom + FLOATING_MARGIN }]}>
       <BlurBackdrop />
       {state.routes.map((route, index) => {
         const { title, tabBarIcon, tabBarButtonTestID } = descriptors[route.key].options;

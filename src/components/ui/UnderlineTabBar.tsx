@@ -7,6 +7,7 @@ import { durationsMs } from '@/src/theme/motion';
 import { fontFamilies, MAX_COMPACT_FONT_SCALE, textStyles } from '@/src/theme/typography';
 
 import type { SelectionProps } from './selection-props';
+import { TAB_LIST_PROPS } from './tab-list-props';
 import { TouchTarget } from './TouchTarget';
 
 export function UnderlineTabBar<Value extends string>({
@@ -21,7 +22,7 @@ export function UnderlineTabBar<Value extends string>({
   }));
 
   return (
-    <View role="tablist" style={styles.bar}>
+    <View {...TAB_LIST_PROPS} style={styles.bar}>
       {options.map((option, index) => (
         <TouchTarget
           key={option.value}
