@@ -17,6 +17,12 @@ void SplashScreen.preventAutoHideAsync();
 /** Puts Home under a screen that a deep link opens. */
 export const unstable_settings = { anchor: '(tabs)' };
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26, a rightward drag anywhere navigates back by default, which competes with the scrubber and charts.
+  fullScreenGestureEnabled: false,
+};
+
 export default function RootLayout(): ReactElement {
   const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...Ionicons.font });
   // After a `fontError`, the app starts with the system font.
@@ -34,7 +40,7 @@ export default function RootLayout(): ReactElement {
           <ErrorBoundary>
             {isReady && (
               <Stack
-                screenOptions={{ headerShown: false }}
+                screenOptions={SCREEN_OPTIONS}
                 screenLayout={({ route, children }) => (
                   <ErrorBoundary canGoBack={route.name !== '(tabs)'}>{children}</ErrorBoundary>
                 )}
