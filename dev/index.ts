@@ -3,6 +3,8 @@ import '@expo/metro-runtime';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { registerRootComponent } from 'expo';
 
+import { isDesktopViewport, renderPhoneFrame } from './phone-frame';
+
 async function startApp(): Promise<void> {
   // Skia reads the CanvasKit global when it is imported, so `DevApp` is imported after CanvasKit has loaded.
   await LoadSkiaWeb({ locateFile: (fileName) => `/static/canvaskit/${fileName}` });
@@ -10,4 +12,5 @@ async function startApp(): Promise<void> {
   registerRootComponent(DevApp);
 }
 
-void startApp();
+if (isDesktopViewport()) renderPhoneFrame();
+else void startApp();

@@ -1,7 +1,7 @@
 import { expect, type FileChooser, type Locator, type Page } from '@playwright/test';
 
 /** Covers bundling on two cores with an empty Metro cache. */
-const LAUNCH_TIMEOUT_MS = 8 * 60_000;
+export const LAUNCH_TIMEOUT_MS = 8 * 60_000;
 /** Covers BlazePose on a few seconds of video at one frame a second. */
 const ANALYSIS_TIMEOUT_MS = 5 * 60_000;
 
