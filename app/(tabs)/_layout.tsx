@@ -1,4 +1,4 @@
-import { Tabs } from 'expo-router/js-tabs';
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 
 import { CaptureButton } from '@/src/components/capture/CaptureButton';
@@ -19,9 +19,20 @@ export default function TabsLayout(): ReactElement {
   // Loading the library deletes temporary files, so no capture may start before it has finished.
   const isLibraryReady = useLibraryStore(({ status }) => status === 'ready');
 
+  function renderTabBar(props: BottomTabBarProps): ReactElement {
+    // On Compare, the capture button would cover the playback controls.
+    const isCompareSelected = props.state.routes[props.state.index].name === 'compare';
+    return (
+      <>
+        <FloatingTabBar {...props} />
+        {isLibraryReady && !isCompareSelected && <CaptureButton onPress={captureSheet.openSheet} />}
+      </>
+    );
+  }
+
   return (
     <>
-      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <FloatingTabBar {...props} />}>
+      <Tabs screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
         {TABS.map(({ name, title, icon }) => (
           <Tabs.Screen
             key={name}
@@ -34,7 +45,6 @@ export default function TabsLayout(): ReactElement {
           />
         ))}
       </Tabs>
-      {isLibraryReady && <CaptureButton onPress={captureSheet.openSheet} />}
       <CaptureSheet controller={captureSheet} />
     </>
   );

@@ -2,6 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { createFakeServices } from '@/test/fakes/fake-services';
 import { pressButton, renderApp } from '@/test/support/render-app';
+import { selectTab } from '@/test/support/select-tab';
 
 describe('acceptance check 1: empty start', () => {
   test('offers Record, Import and filming tips after a fresh install', async () => {
@@ -32,6 +33,14 @@ test('closes the capture sheet without opening the picker', async () => {
 
   expect(screen.queryByTestId('capture-sheet')).toBeNull();
   expect(pickVideo).not.toHaveBeenCalled();
+});
+
+test('hides the capture button on Compare', async () => {
+  await renderApp(createFakeServices());
+
+  await selectTab('Compare');
+
+  expect(screen.queryByRole('button', { name: 'New session' })).toBeNull();
 });
 
 test('loads the library again after a failed read', async () => {

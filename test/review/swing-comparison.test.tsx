@@ -94,7 +94,7 @@ describe('two loaded swings', () => {
   test('names the session whose player fails', async () => {
     await act(async () => getVideoPlayers()[1].setStatus('error'));
 
-    expect(screen.getByText("We couldn't play “Session 2”")).toBeOnTheScreen();
+    expect(screen.getByText("Couldn't play “Session 2”")).toBeOnTheScreen();
   });
 
   test('reopens at the peaks after a retry', async () => {
@@ -133,7 +133,7 @@ test('reports unreadable samples', async () => {
 
   await selectRadio('Swings');
 
-  expect(screen.getByText("We couldn't load the swings in “Session 1”")).toBeOnTheScreen();
+  expect(screen.getByText("Couldn't load the swings in “Session 1”")).toBeOnTheScreen();
 });
 
 test('names a session without swings', async () => {

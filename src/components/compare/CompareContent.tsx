@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SCORING_VERSION } from '@/src/analysis/analyze-samples';
 import { CaptureActions } from '@/src/components/capture/CaptureActions';
-import { useFloatingControlsPadding } from '@/src/components/shell/floating-controls';
+import { useTabBarPadding } from '@/src/components/shell/floating-controls';
 import { Chip } from '@/src/components/ui/Chip';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { useReadySessions } from '@/src/hooks/use-sessions';
@@ -21,7 +21,7 @@ import { useSessionPair } from './use-session-pair';
 export function CompareContent({ mode }: { mode: ComparisonMode }): ReactElement {
   const { pair, hasDeletedSelection, selectPair } = useSessionPair();
   const sessionCount = useReadySessions().length;
-  const paddingBottom = useFloatingControlsPadding();
+  const paddingBottom = useTabBarPadding();
 
   if (pair === null) {
     return (

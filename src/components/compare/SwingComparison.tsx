@@ -44,7 +44,7 @@ export function SwingComparison({ pair }: { pair: SessionPair }): ReactElement {
         variant="card"
         sessionId={id}
         cause={failureCause}
-        title={`We couldn't load the swings in “${name}”`}
+        title={`Couldn't load the swings in “${name}”`}
       />
     );
   }

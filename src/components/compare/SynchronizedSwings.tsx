@@ -5,11 +5,12 @@ import { useStore } from 'zustand';
 
 import type { Size } from '@/src/analysis/joints';
 import { clamp } from '@/src/analysis/series/statistics';
-import { useFloatingControlsPadding } from '@/src/components/shell/floating-controls';
+import { useTabBarPadding } from '@/src/components/shell/floating-controls';
 import { ActionButton } from '@/src/components/ui/ActionButton';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { usePauseOnBlur } from '@/src/components/video/use-playback';
 import { spacing } from '@/src/theme/layout';
+import { MAX_COMPACT_FONT_SCALE } from '@/src/theme/typography';
 
 import { SwingPane } from './SwingPane';
 import { createSynchronizedStore } from './synchronized-store';
@@ -50,7 +51,7 @@ export function SynchronizedSwings({ before, after, onRetry }: SynchronizedSwing
     return (
       <EmptyState
         icon="videocam-off"
-        title={`We couldn't play “${session.name}”`}
+        title={`Couldn't play “${session.name}”`}
         message="Its scores are safe. Try again, or choose another session above."
       >
         <ActionButton label="Try again" icon="refresh" onPress={onRetry} />
@@ -76,7 +77,8 @@ export function SynchronizedSwings({ before, after, onRetry }: SynchronizedSwing
 
 function useVideoSize(): Size {
   const windowSize = useWindowDimensions();
-  const occupiedHeight = useSafeAreaInsets().top + RESERVED_HEIGHT + useFloatingControlsPadding();
+  const fontScale = clamp(windowSize.fontScale, 1, MAX_COMPACT_FONT_SCALE);
+  const occupiedHeight = useSafeAreaInsets().top + RESERVED_HEIGHT * fontScale + useTabBarPadding();
   const width = (windowSize.width - 2 * spacing.lg - spacing.sm) / 2;
   const height = clamp(
     windowSize.height - occupiedHeight,

@@ -13,3 +13,8 @@ export const CAPTURE_BUTTON_OFFSET = FLOATING_MARGIN + TAB_BAR_HEIGHT + FLOATING
 export function useFloatingControlsPadding(): number {
   return useSafeAreaInsets().bottom + CAPTURE_BUTTON_OFFSET + CAPTURE_BUTTON_SIZE + spacing.lg;
 }
+
+/** Returns the bottom padding for a tab without the capture button. */
+export function useTabBarPadding(): number {
+  return useSafeAreaInsets().bottom + FLOATING_MARGIN + TAB_BAR_HEIGHT + spacing.lg;
+}
