@@ -41,7 +41,7 @@ export function KeyNumberStrip({ keyNumbers }: { keyNumbers: KeyNumbers }): Reac
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.lg },
-  column: { alignItems: 'center', paddingHorizontal: spacing.xs },
+  column: { alignItems: 'center', paddingHorizontal: 2 },
   value: { ...textStyles.numberSmall, marginTop: spacing.sm },
   label: { ...textStyles.caption, marginTop: spacing.xs, color: colors.textPrimary, textAlign: 'center' },
   caption: { ...textStyles.caption, textAlign: 'center' },

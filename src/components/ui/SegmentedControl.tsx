@@ -39,6 +39,8 @@ export function SegmentedControl<Value extends string | number>({
             testID={option.testID}
           >
             <Text
+              adjustsFontSizeToFit
+              numberOfLines={1}
               maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               style={[styles.label, isSelected && styles.selectedLabel]}
             >
@@ -60,7 +62,7 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.panel,
   },
-  segment: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.sm, borderRadius: radii.pill },
+  segment: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.xs, borderRadius: radii.pill },
   selectedSegment: { backgroundColor: applyOpacity(colors.primary, 0.22) },
   label: { ...textStyles.bodyStrong, color: colors.textMuted, textAlign: 'center' },
   selectedLabel: { color: colors.textPrimary },

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
 import type { SessionSamples } from '@/src/analysis/frame-samples';
 import type { MetricName } from '@/src/analysis/types';
@@ -18,6 +18,7 @@ const METRIC_ROWS: readonly (readonly MetricName[])[] = [
   ['shoulderLineAngle', 'hipLineAngle'],
   ['wristSpeedL', 'wristSpeedR'],
 ];
+const MAX_FOUR_COLUMN_FONT_SCALE = 1.15;
 
 interface FrameReadoutProps {
   playback: PlaybackStore;
@@ -42,11 +43,12 @@ export function FrameReadout({ playback, samples }: FrameReadoutProps): ReactEle
 
 function MetricCell({ name, value }: { name: MetricName; value: number | null }): ReactElement {
   const formattedValue = formatMetric(name, value);
+  const minWidth = useWindowDimensions().fontScale > MAX_FOUR_COLUMN_FONT_SCALE ? '50%' : '25%';
   return (
     <View
       accessible
       accessibilityLabel={describeValue(METRIC_LABELS[name], formattedValue)}
-      style={styles.cell}
+      style={[styles.cell, { minWidth }]}
     >
       <Text maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={textStyles.numberSmall}>
         {formattedValue}
@@ -57,7 +59,7 @@ function MetricCell({ name, value }: { name: MetricName; value: number | null })
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingVertical: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, paddingVertical: spacing.sm },
   separator: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.separator },
   cell: { flex: 1 },
 });
