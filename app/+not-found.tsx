@@ -8,7 +8,7 @@ import { Screen } from '@/src/components/ui/Screen';
 export default function NotFoundScreen(): ReactElement {
   return (
     <Screen testID="not-found-screen">
-      <EmptyState icon="compass" title="We couldn't open that link" message="Your sessions are on Home.">
+      <EmptyState icon="compass" title="Couldn't open that link" message="Your sessions are on Home.">
         <ActionButton label="Go to Home" icon="home" onPress={() => router.dismissTo('/')} />
       </EmptyState>
     </Screen>

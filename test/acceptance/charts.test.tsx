@@ -75,5 +75,5 @@ test('shows an error state when the samples cannot be read', async () => {
 
   await renderApp(services, `/session/${session.id}/charts`);
 
-  expect(await screen.findByText("We couldn't load your charts")).toBeOnTheScreen();
+  expect(await screen.findByText("Couldn't load your charts")).toBeOnTheScreen();
 });

@@ -106,7 +106,7 @@ describe('Strokes', () => {
 
     await selectTab('Strokes');
 
-    expect(screen.getByText("We couldn't load your swings")).toBeOnTheScreen();
+    expect(screen.getByText("Couldn't load your swings")).toBeOnTheScreen();
   });
 });
 

@@ -28,7 +28,7 @@ describe('before the player has loaded', () => {
   test('reports a player error', async () => {
     await act(async () => getVideoPlayer().setStatus('error'));
 
-    expect(screen.getByText("We couldn't play this video")).toBeOnTheScreen();
+    expect(screen.getByText("Couldn't play this video")).toBeOnTheScreen();
   });
 
   test('plays after a retry of a player error', async () => {
@@ -61,6 +61,6 @@ test('plays without a skeleton when the samples are unreadable', async () => {
   await loadVideo(session.durationMs);
   await pressButton('Play');
 
-  expect(screen.getByText("We couldn't load the skeleton")).toBeOnTheScreen();
+  expect(screen.getByText("Couldn't load the skeleton")).toBeOnTheScreen();
   expect(getVideoPlayer().playing).toBe(true);
 });

@@ -18,7 +18,7 @@ export function SessionCharts({ session }: { session: Session }): ReactElement {
       <SessionDataError
         sessionId={session.id}
         cause={failureCause}
-        title="We couldn't load your charts"
+        title="Couldn't load your charts"
         testID="charts-error"
       />
     );

@@ -20,7 +20,7 @@ export function ScoreSummary({ session }: { session: Session }): ReactElement {
       <View style={styles.details}>
         <Text style={styles.gradedCount}>{formatGradedCount(session)}</Text>
         <Text style={styles.message}>
-          {formatDate(session.createdAt)} · {formatDuration(session.durationMs)} video
+          {formatDate(session.createdAt)} · {formatDuration(session.durationMs)} clip
         </Text>
       </View>
       {session.gradedSwingCount === 0 && (

@@ -9,7 +9,7 @@ import type { LibraryState } from '@/src/stores/library-store';
 
 import { SessionDataError } from './SessionDataError';
 
-const TITLE = "We couldn't open this session";
+const TITLE = "Couldn't open this session";
 
 const ERROR_MESSAGES = {
   'not-found': 'It may have been deleted. Go back and choose another session.',

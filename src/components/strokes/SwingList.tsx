@@ -28,7 +28,7 @@ export function SwingList({ session }: { session: Session }): ReactElement {
       <SessionDataError
         sessionId={session.id}
         cause={swings.cause}
-        title="We couldn't load your swings"
+        title="Couldn't load your swings"
         testID="swing-list-error"
       />
     );

@@ -51,7 +51,7 @@ export function VideoReview({ session, analysis, failureCause, onRetry }: VideoR
     return (
       <EmptyState
         icon="videocam-off"
-        title="We couldn't play this video"
+        title="Couldn't play this video"
         message="Your scores are safe. Try again, and if it still won't play, import the clip again."
         testID="video-error"
       >
@@ -95,7 +95,7 @@ export function VideoReview({ session, analysis, failureCause, onRetry }: VideoR
             variant="card"
             sessionId={session.id}
             cause={failureCause}
-            title="We couldn't load the skeleton"
+            title="Couldn't load the skeleton"
             testID="skeleton-error"
           />
         )}
