@@ -7,7 +7,7 @@ import type { FakeFileStorage } from './fake-file-storage';
 export interface FakeVideos {
   /** Returns the file's URI. A null `track` gives a file that is not a video. */
   createTemporaryVideo(track: PoseTrack | null, directory?: string): string;
-  /** Throws the `${directory}video-unreadable` `ServiceError` when the file is missing or is not a video. */
+  /** Throws the `video-unreadable` `ServiceError` when the file is missing or is not a video. */
   getTrack(videoUri: string): PoseTrack;
 }
 
@@ -16,7 +16,7 @@ export function createFakeVideos(fileStorage: FakeFileStorage): FakeVideos {
   return {
     createTemporaryVideo(track, directory = '') {
       const trackIndex = tracks.push(track) - 1;
-      const uri = fileStorage.createTemporaryUri(`video-${trackIndex}.mp4`);
+      const uri = fileStorage.createTemporaryUri(`${directory}video-${trackIndex}.mp4`);
       fileStorage.temporaryFiles.set(uri, new Uint8Array(Uint32Array.of(trackIndex).buffer));
       return uri;
     },

@@ -89,6 +89,13 @@ describe('a session directory without a record', () => {
   });
 });
 
+test('offers a recording that the camera finished before the app was killed', async () => {
+  const request = { stopSignal: new AbortController().signal, maxDurationMs: 0, onStart: () => {} };
+  await services.camera.controller.recordVideo(request);
+
+  expect((await launchLibrary()).unreadableSessions).toMatchObject([{ cause: 'missing-record' }]);
+});
+
 test('offers a cached recording at the next launch when it cannot be moved', async () => {
   createTemporaryFile(`${CAMERA_DIRECTORY}recording.mov`);
   jest.spyOn(services.fileStorage, 'moveTemporaryFile').mockRejectedValueOnce(injectedError);
