@@ -14,11 +14,15 @@ beforeEach(() => {
   services = createFakeServices();
 });
 
-async function expectCreationToFail(source: 'recorded' | 'imported', durationMs = 5000) {
+async function createSessionFromClip(source: 'recorded' | 'imported', durationMs = 5000) {
   services.videoPicker.enqueueClip({ width: 1920, height: 1080, fps: 30, durationMs, frames: [] });
   const video = await services.videoPicker.pickVideo();
   const details = { name: 'Session 1', source, handedHint: 'auto' } as const;
-  await expect(createSession(createWorkflowContext(services), video!, details)).rejects.toThrow();
+  return createSession(createWorkflowContext(services), video!, details);
+}
+
+async function expectCreationToFail(source: 'recorded' | 'imported', durationMs?: number) {
+  await expect(createSessionFromClip(source, durationMs)).rejects.toThrow();
 }
 
 test('keeps a recording in its session directory when storing its record fails', async () => {
@@ -57,4 +61,14 @@ test('deletes an import when storing its record fails', async () => {
   await expectCreationToFail('imported');
 
   expect(listStoredData(services)).toEqual([]);
+});
+
+test('deletes a temporary thumbnail that cannot be moved', async () => {
+  const { moveTemporaryFile } = services.fileStorage;
+  services.fileStorage.moveTemporaryFile = (uri, path) =>
+    path.endsWith('.jpg') ? rejectWrite() : moveTemporaryFile(uri, path);
+
+  await createSessionFromClip('imported');
+
+  expect(services.fileStorage.temporaryFiles.size).toBe(0);
 });

@@ -39,6 +39,8 @@ export async function createSession(
   const { fileStorage, repository } = context;
   const id = context.generateUuid();
   try {
+    // Precedes the move: after a crash, a stored video without a record counts as a recording, which has no maximum.
+    if (details.source === 'imported') await readValidVideoInfo(context, video.uri, details.source);
     const videoPath = getVideoPath(id, video.fileName);
     await fileStorage.moveTemporaryFile(video.uri, videoPath);
     return await repository.insertSession(await prepareSession(context, id, videoPath, details));
@@ -58,11 +60,20 @@ export async function prepareSession(
   videoPath: string,
   details: SessionDetails,
 ): Promise<Session> {
-  const videoInfo = await context.frameSource.getVideoInfo(context.fileStorage.getUri(videoPath));
-  assertClipDuration(videoInfo.durationMs, details.source);
+  const videoInfo = await readValidVideoInfo(context, context.fileStorage.getUri(videoPath), details.source);
   const session = buildSession(id, videoPath, videoInfo, details);
   await saveThumbnail(context, session);
   return session;
+}
+
+async function readValidVideoInfo(
+  { frameSource }: WorkflowContext,
+  videoUri: string,
+  source: SessionSource,
+): Promise<VideoInfo> {
+  const videoInfo = await frameSource.getVideoInfo(videoUri);
+  assertClipDuration(videoInfo.durationMs, source);
+  return videoInfo;
 }
 
 function buildSession(id: string, videoPath: string, videoInfo: VideoInfo, details: SessionDetails): Session {
@@ -96,7 +107,9 @@ async function saveThumbnail(
       videoUri,
       Math.round(session.durationMs / 2),
     );
-    await fileStorage.moveTemporaryFile(thumbnailUri, session.thumbPath);
+    await fileStorage
+      .moveTemporaryFile(thumbnailUri, session.thumbPath)
+      .catch(() => fileStorage.deleteTemporaryFile(thumbnailUri));
   } catch {
     // A session is complete without a thumbnail: lists show an icon instead.
   }

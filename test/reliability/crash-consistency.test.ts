@@ -1,3 +1,4 @@
+import { MAX_CLIP_DURATION_MS } from '@/src/sessions/clip-limits';
 import { createAppStores } from '@/src/stores/app-stores';
 import { createFakeServices, type FakeServices } from '@/test/fakes/fake-services';
 import { listCrashOutcomes, recoverDevice } from '@/test/support/crash-sweep';
@@ -60,6 +61,20 @@ test('a crash during import or analysis leaves nothing, or a video that gives th
   );
 
   expect(outcomes).toEqual([EMPTY_DEVICE, intactDevice]);
+});
+
+test('a crash during the import of a clip above the maximum duration leaves nothing', async () => {
+  const outcomes = await listCrashOutcomes(
+    async () => createFakeServices(),
+    async (services) => {
+      const stores = await launchStores(services);
+      services.videoPicker.enqueueClip({ ...SINGLE_SWING_TRACK, durationMs: MAX_CLIP_DURATION_MS + 1 });
+      await stores.analysis.getState().importVideo();
+      await waitForAnalysis(stores);
+    },
+  );
+
+  expect(outcomes).toEqual([EMPTY_DEVICE]);
 });
 
 test('no crash after a recording has ended loses it', async () => {
