@@ -1,5 +1,5 @@
 import { SCORING_VERSION, type AnalysisResult } from '@/src/analysis/analyze-samples';
-import { NO_CORRECTIONS, type Corrections, type Swing } from '@/src/analysis/types';
+import type { Corrections, Swing } from '@/src/analysis/types';
 import type { FileStorage } from '@/src/services/file-storage';
 import type { KeyValueStorage } from '@/src/services/key-value-storage';
 import { hasErrorCode } from '@/src/services/service-error';
@@ -60,15 +60,30 @@ export class SessionRepository {
     return decodeJson(key, await this.keyValueStorage.getItem(key), swingsSchema);
   }
 
-  /** Invalid corrections count as none, because nothing can rebuild them and they must not prevent grading. */
+  /** Missing or invalid corrections are rebuilt from the results of the last grading. */
   async readCorrections(sessionId: string): Promise<Corrections> {
     const key = getSessionKey('corrections', sessionId);
     try {
       return decodeJson(key, await this.keyValueStorage.getItem(key), correctionsSchema);
     } catch (error) {
-      if (error instanceof CorruptDataError) return NO_CORRECTIONS;
+      if (error instanceof CorruptDataError) return this.rebuildCorrections(sessionId);
       throw error;
     }
+  }
+
+  private async rebuildCorrections(id: string): Promise<Corrections> {
+    const { revision = 0, slowMotionFactor = 1 } = await this.readRecoverableFields(id);
+    const swings = await this.readSwings({ id, revision }).catch((error: unknown) => {
+      if (error instanceof CorruptDataError) return [];
+      throw error;
+    });
+    return {
+      // A record has the factor 1 also when the player has stated none. Null lets analysis ask for it.
+      slowMotionFactor: slowMotionFactor === 1 ? null : slowMotionFactor,
+      exclusions: swings
+        .filter(({ excluded }) => excluded)
+        .map(({ peakMs }) => ({ peakMs, slowMotionFactor })),
+    };
   }
 
   insertSession(session: Session): Promise<Session> {

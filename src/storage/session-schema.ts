@@ -87,6 +87,7 @@ export const recoverableFieldsSchema = z.object({
   handedHint: sessionSchema.shape.handedHint.optional().catch(undefined),
   scoringVersion: sessionSchema.shape.scoringVersion.optional().catch(undefined),
   revision: sessionSchema.shape.revision.optional().catch(undefined),
+  slowMotionFactor: slowMotionFactorSchema.optional().catch(undefined),
 });
 
 export type RecoverableFields = Partial<z.infer<typeof recoverableFieldsSchema>>;
