@@ -4,12 +4,12 @@ import { useRef } from 'react';
 import { NEWER_VERSION_MESSAGE } from '@/src/format/sessions';
 import { useServices } from '@/src/services/services-context';
 import { getFailureCause } from '@/src/sessions/failure-cause';
-import { NewerFormatError, VideoNotFoundError } from '@/src/storage/storage-errors';
+import { VideoNotFoundError } from '@/src/storage/storage-errors';
 
 import { useStores } from './use-stores';
 
 /**
- * Returns a function that analyses the session's stored video from its first frame, on the Analysis screen.
+ * Returns a function that rebuilds the session's results from its stored video, on the Analysis screen.
  * It reports a failure to the player and never rejects.
  */
 export function useAnalyzeAgain(sessionId: string): () => Promise<void> {
@@ -27,8 +27,8 @@ export function useAnalyzeAgain(sessionId: string): () => Promise<void> {
         .resetSession(sessionId, settings.getState().settings.handedHint);
       if (!analysis.getState().retryAnalysis(session)) return;
       // A completed job opens the session, so a screen of that session must not remain below it.
-      if (router.canDismiss()) router.replace('/analysis');
-      else router.push('/analysis');
+      if (router.canDismiss()) router.dismissAll();
+      router.push('/analysis');
     } catch (error) {
       systemDialogs.showMessage({ title: "Couldn't analyse this video", message: describeFailure(error) });
     } finally {
@@ -38,11 +38,12 @@ export function useAnalyzeAgain(sessionId: string): () => Promise<void> {
 }
 
 function describeFailure(error: unknown): string {
-  if (error instanceof NewerFormatError) return NEWER_VERSION_MESSAGE;
   if (error instanceof VideoNotFoundError) {
     return "CourtCoil no longer has the clip. If it's in your photos, import it again.";
   }
   switch (getFailureCause(error)) {
+    case 'newer-format':
+      return NEWER_VERSION_MESSAGE;
     case 'storage-full':
       return 'Your phone is out of storage. Your video is safe, so free up some space and try again.';
     case 'too-short':

@@ -1,5 +1,7 @@
 import { throwIfAborted } from '@/src/services/service-error';
-import type { Session } from '@/src/storage/session-schema';
+import { assertNoNewerFormat } from '@/src/storage/format-version';
+import { readJointSamples } from '@/src/storage/sample-storage';
+import type { Session, SessionStatus } from '@/src/storage/session-schema';
 import { SessionNotFoundError } from '@/src/storage/storage-errors';
 
 import type { ExtractionOptions } from './append-remaining-frames';
@@ -22,9 +24,13 @@ export async function analyzeSession(
   options: ExtractionOptions,
 ): Promise<AnalysisOutcome> {
   try {
+    await assertNoNewerFormat([
+      context.repository.readCorrections(session.id),
+      readJointSamples(context.fileStorage, session),
+    ]);
     throwIfAborted(options.signal);
     // Unconditional: the write queues behind a pending deletion and then rejects, before any file is created.
-    await context.repository.updateSession(session.id, { status: 'analyzing' });
+    await storeStatus(context, session, 'analyzing');
     const samples = await extractSamples(context, session, options);
     return { status: 'completed', session: await gradeSession(context, session, samples, options.signal) };
   } catch (error) {
@@ -33,13 +39,23 @@ export async function analyzeSession(
   }
 }
 
-async function storeFailure(
+/** A ready session stays ready, so that its previous results remain readable until new ones replace them. */
+function storeStatus(
   { repository }: WorkflowContext,
+  session: Session,
+  status: SessionStatus,
+): Promise<Session> {
+  return repository.updateSession(session.id, { status: session.status === 'ready' ? 'ready' : status });
+}
+
+async function storeFailure(
+  context: WorkflowContext,
   session: Session,
   cause: FailureCause,
 ): Promise<AnalysisOutcome> {
+  if (cause === 'newer-format') return { status: 'failed', session, cause };
   try {
-    const failedSession = await repository.updateSession(session.id, { status: 'failed' });
+    const failedSession = await storeStatus(context, session, 'failed');
     return { status: 'failed', session: failedSession, cause };
   } catch (error) {
     if (error instanceof SessionNotFoundError) return { status: 'deleted' };

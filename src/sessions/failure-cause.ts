@@ -1,4 +1,5 @@
 import { ServiceError, type ServiceErrorCode } from '@/src/services/service-error';
+import { NewerFormatError } from '@/src/storage/storage-errors';
 
 export type ClipErrorCode = 'too-short' | 'too-long' | 'no-person' | 'video-truncated';
 
@@ -14,8 +15,9 @@ export class ClipError extends Error {
 }
 
 /** Why a job failed. Screens map each cause to a message. */
-export type FailureCause = ServiceErrorCode | ClipErrorCode | 'unknown';
+export type FailureCause = ServiceErrorCode | ClipErrorCode | 'newer-format' | 'unknown';
 
 export function getFailureCause(error: unknown): FailureCause {
+  if (error instanceof NewerFormatError) return 'newer-format';
   return error instanceof ServiceError || error instanceof ClipError ? error.code : 'unknown';
 }

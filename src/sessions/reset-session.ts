@@ -1,8 +1,8 @@
 import { assertNoNewerFormat, assertNoNewerScoring } from '@/src/storage/format-version';
-import { readJointSamples, readMetrics } from '@/src/storage/sample-storage';
+import { readGradedJointSamples, readJointSamples, readMetrics } from '@/src/storage/sample-storage';
 import { UNSCORED_VERSION, type Session } from '@/src/storage/session-schema';
 import { VideoNotFoundError } from '@/src/storage/storage-errors';
-import { getSamplePath } from '@/src/storage/storage-layout';
+import { getSamplePath, parseKeysOfKind } from '@/src/storage/storage-layout';
 import { findVideoPath } from '@/src/storage/video-storage';
 
 import { prepareSession, type SessionDetails } from './create-session';
@@ -12,9 +12,9 @@ import type { WorkflowContext } from './workflow-context';
 export type SessionDefaults = Pick<SessionDetails, 'name' | 'handedHint'>;
 
 /**
- * Replaces a session's record, which may be invalid or missing, with an "analyzing" one and deletes its samples.
- * Keeps the corrections. Rejects without changing the session when its video is missing or unreadable, or when
- * a later release wrote any of its data.
+ * Prepares a session for a new analysis. A ready session keeps its record and all of its readable data. Any other
+ * record, which may be invalid or missing, is replaced with an "analyzing" one. Keeps the corrections. Rejects
+ * without changing the session when its video is missing or unreadable, or when a later release wrote any of its data.
  */
 export async function resetSession(
   context: WorkflowContext,
@@ -23,7 +23,8 @@ export async function resetSession(
 ): Promise<Session> {
   const { fileStorage, repository } = context;
   const storedFields = await repository.readRecoverableFields(id);
-  const { revision = 0, scoringVersion = UNSCORED_VERSION } = storedFields;
+  const { scoringVersion = UNSCORED_VERSION } = storedFields;
+  const revision = storedFields.revision ?? (await findLatestRevision(context, id));
   assertNoNewerScoring({ id, scoringVersion });
   await assertNoNewerFormat([
     repository.readCorrections(id),
@@ -41,10 +42,33 @@ export async function resetSession(
     source: storedFields.source ?? 'recorded',
   });
 
+  const storedSession = await repository.readSession(id).catch(() => null);
+  if (storedSession?.status === 'ready') {
+    await deleteUnreadableSamples(context, storedSession);
+    return storedSession;
+  }
+
   await fileStorage.deletePath(getSamplePath(id));
   return repository.insertSession({
     ...session,
     revision,
     createdAt: storedFields.createdAt ?? session.createdAt,
+    slowMotionFactor: storedFields.slowMotionFactor ?? session.slowMotionFactor,
   });
+}
+
+/** Returns the highest revision among the session's swings keys, or 0 when it has none. */
+async function findLatestRevision({ keyValueStorage }: WorkflowContext, id: string): Promise<number> {
+  const revisions = parseKeysOfKind(await keyValueStorage.getAllKeys(), 'swings')
+    .filter(({ sessionId }) => sessionId === id)
+    .map(({ revision }) => revision);
+  return Math.max(0, ...revisions);
+}
+
+async function deleteUnreadableSamples({ fileStorage }: WorkflowContext, session: Session): Promise<void> {
+  try {
+    await readGradedJointSamples(fileStorage, session);
+  } catch {
+    await fileStorage.deletePath(getSamplePath(session.id));
+  }
 }

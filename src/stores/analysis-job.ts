@@ -19,6 +19,13 @@ export function isJobActive({ status }: AnalysisJob): boolean {
   return status === 'picking' || status === 'preparing' || status === 'running';
 }
 
+/** Whether `job` analyses a session that was graded before the job started. */
+export function isReanalysis(job: AnalysisJob): boolean {
+  if (!('session' in job)) return false;
+  const initialRevision = job.status === 'completed' ? job.session.revision - 1 : job.session.revision;
+  return initialRevision > 0;
+}
+
 /** Returns null when `job` has no video. */
 export function getJobSource(job: AnalysisJob): SessionSource | null {
   if ('session' in job) return job.session.source;

@@ -5,7 +5,7 @@ import { getFailureCause } from '@/src/sessions/failure-cause';
 import type { WorkflowContext } from '@/src/sessions/workflow-context';
 import type { Session } from '@/src/storage/session-schema';
 
-import { isJobActive, type AnalysisJob } from './analysis-job';
+import { isJobActive, isReanalysis, type AnalysisJob } from './analysis-job';
 import { createAnalysisTasks } from './analysis-tasks';
 import type { LibraryState, LibraryStore } from './library-store';
 import type { SettingsStore } from './settings-store';
@@ -21,7 +21,7 @@ export interface AnalysisState {
   retryAnalysis(session: Session): boolean;
   /** After a `video-truncated` failure, grades the frames that could be decoded. */
   analyzeTruncatedVideo(session: Session): void;
-  /** Cancel and Discard: returns to idle at once, then deletes the job's session. */
+  /** Cancel and Discard: returns to idle at once, then deletes the job's session unless it was graded before. */
   cancelAnalysis(): Promise<void>;
   /** Returns to idle after a job has ended, and deletes nothing. */
   dismissJob(): void;
@@ -107,7 +107,10 @@ export function createAnalysisStore(
         const session = await abortTask();
         if (!session) return;
         try {
-          await library.getState().deleteSession(session.id);
+          const keepsSession = isReanalysis(job) && hasSession(library.getState(), session.id);
+          // The task may have committed a new revision after its cancellation.
+          if (keepsSession) library.getState().upsertSession(session);
+          else await library.getState().deleteSession(session.id);
         } finally {
           cancelledSessionIds.delete(session.id);
         }
@@ -129,9 +132,12 @@ function cancelOnSessionDeletion(store: AnalysisStore, library: LibraryStore): v
   library.subscribe((state, previousState) => {
     const { job, cancelAnalysis } = store.getState();
     if (job.status !== 'running') return;
-    const hasSession = ({ sessions }: LibraryState): boolean =>
-      sessions.some(({ id }) => id === job.session.id);
+    const wasDeleted = hasSession(previousState, job.session.id) && !hasSession(state, job.session.id);
     // The first deletion has succeeded, so the player has no failure to act on.
-    if (hasSession(previousState) && !hasSession(state)) cancelAnalysis().catch(() => {});
+    if (wasDeleted) cancelAnalysis().catch(() => {});
   });
+}
+
+function hasSession({ sessions }: LibraryState, sessionId: string): boolean {
+  return sessions.some(({ id }) => id === sessionId);
 }

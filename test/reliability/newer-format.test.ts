@@ -6,10 +6,12 @@ import type { FakeServices } from '@/test/fakes/fake-services';
 import {
   copyStoredData,
   createDeviceWithSessions,
+  getSessions,
   launchStores,
   NEWER_FORMAT_JSON,
   OUTDATED_SCORES,
   patchRecord,
+  waitForAnalysis,
   waitForRegrades,
 } from '@/test/support/device-sessions';
 
@@ -67,6 +69,22 @@ describe.each([
 
     expect(copyStoredData(services)).toEqual(expectedData);
   });
+});
+
+test.each([
+  ['corrections value', () => storeNewerValue(getSessionKey('corrections', id))],
+  ['sample file', () => storeNewerFile(getSamplePath(id))],
+])('resuming an analysis with a newer %s fails without a write', async (_, storeNewerData) => {
+  patchRecord(services, id, { status: 'analyzing' });
+  storeNewerData();
+  const expectedData = copyStoredData(services);
+  const stores = await launchStores(services);
+
+  stores.analysis.getState().retryAnalysis(getSessions(stores)[0]);
+  await waitForAnalysis(stores);
+
+  expect(stores.analysis.getState().job).toMatchObject({ status: 'failed', cause: 'newer-format' });
+  expect(copyStoredData(services)).toEqual(expectedData);
 });
 
 test('newer settings are not overwritten', async () => {

@@ -1,5 +1,6 @@
 import type { Session } from '@/src/storage/session-schema';
 import { getSamplePath, getSessionKey } from '@/src/storage/storage-layout';
+import type { AppStores } from '@/src/stores/app-stores';
 import type { FakeServices } from '@/test/fakes/fake-services';
 import {
   copyStoredData,
@@ -19,8 +20,8 @@ beforeEach(async () => {
   [session] = device.sessions;
 });
 
-async function analyzeAgain() {
-  const stores = await launchStores(services);
+async function analyzeAgain(launchedStores?: AppStores) {
+  const stores = launchedStores ?? (await launchStores(services));
   stores.analysis.getState().retryAnalysis(await stores.library.getState().resetSession(session.id, 'auto'));
   await waitForAnalysis(stores);
   return getSessions(stores)[0];
@@ -46,7 +47,31 @@ test('keeps the corrections', async () => {
   expect(await analyzeAgain()).toMatchObject({ status: 'ready', slowMotionFactor: 2 });
 });
 
-test('ignores invalid corrections', async () => {
+test('keeps the video speed when both the record and the corrections are invalid', async () => {
+  await (await launchStores(services)).library.getState().setSlowMotionFactor(session.id, 2);
+  await services.keyValueStorage.setItem(getSessionKey('corrections', session.id), '{');
+  patchRecord(services, session.id, { medians: null });
+
+  expect(await analyzeAgain()).toMatchObject({ status: 'ready', slowMotionFactor: 2 });
+});
+
+test('keeps readable samples, and estimates no pose again', async () => {
+  const estimate = jest.spyOn(services.poseEstimator, 'estimate');
+
+  expect(await analyzeAgain()).toEqual({ ...session, revision: 2 });
+  expect(estimate).not.toHaveBeenCalled();
+});
+
+test('keeps the new result when Cancel follows its completion', async () => {
+  const stores = await launchStores(services);
+  await analyzeAgain(stores);
+
+  await stores.analysis.getState().cancelAnalysis();
+
+  expect(getSessions(stores)).toEqual([{ ...session, revision: 2 }]);
+});
+
+test('is not prevented by invalid corrections', async () => {
   await services.keyValueStorage.setItem(getSessionKey('corrections', session.id), '{');
 
   expect(await analyzeAgain()).toEqual({ ...session, revision: 2 });

@@ -6,6 +6,7 @@ import { EmptyState } from '@/src/components/ui/EmptyState';
 import { useAnalysisStore } from '@/src/hooks/use-stores';
 import type { AnalysisJob } from '@/src/stores/analysis-job';
 
+import { AnalysisFailure } from './AnalysisFailure';
 import { AnalysisProgressView } from './AnalysisProgressView';
 import { FAILURE_MESSAGES, getRejectedRecordingMessage } from './failure-messages';
 
@@ -16,8 +17,6 @@ interface AnalysisJobViewProps {
 
 export function AnalysisJobView({ job, onDiscard }: AnalysisJobViewProps): ReactElement | null {
   const importVideo = useAnalysisStore((state) => state.importVideo);
-  const retryAnalysis = useAnalysisStore((state) => state.retryAnalysis);
-  const analyzeTruncatedVideo = useAnalysisStore((state) => state.analyzeTruncatedVideo);
   const dismissJob = useAnalysisStore((state) => state.dismissJob);
 
   switch (job.status) {
@@ -25,17 +24,7 @@ export function AnalysisJobView({ job, onDiscard }: AnalysisJobViewProps): React
     case 'running':
       return <AnalysisProgressView job={job} onCancel={onDiscard} />;
     case 'failed':
-      return (
-        <EmptyState {...FAILURE_MESSAGES[job.cause]} testID="analysis-failed">
-          {job.cause === 'video-truncated' ? (
-            <ActionButton label="Analyse what's there" onPress={() => analyzeTruncatedVideo(job.session)} />
-          ) : (
-            <ActionButton label="Retry" icon="refresh" onPress={() => retryAnalysis(job.session)} />
-          )}
-          <ActionButton label="Keep for later" variant="neutral" onPress={dismissJob} />
-          <ActionButton label="Discard" variant="neutral" onPress={onDiscard} />
-        </EmptyState>
-      );
+      return <AnalysisFailure job={job} onDiscard={onDiscard} />;
     case 'rejected':
       if (job.source === 'recorded') {
         return (

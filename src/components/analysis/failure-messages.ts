@@ -1,4 +1,5 @@
 import type { IconName } from '@/src/components/ui/icon-name';
+import { NEWER_VERSION_MESSAGE } from '@/src/format/sessions';
 import type { FailureCause } from '@/src/sessions/failure-cause';
 
 interface FailureMessage {
@@ -69,6 +70,11 @@ export const FAILURE_MESSAGES: Record<FailureCause, FailureMessage> = {
     icon: 'scan',
     title: 'Body tracking stopped working',
     message: 'Your video is fine. Close other apps, then try again.',
+  },
+  'newer-format': {
+    icon: 'arrow-up-circle',
+    title: 'Update CourtCoil to analyse this',
+    message: NEWER_VERSION_MESSAGE,
   },
   'export-failed': GENERIC_MESSAGE,
   cancelled: GENERIC_MESSAGE,

@@ -3,7 +3,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useStores } from '@/src/hooks/use-stores';
 import { useServices } from '@/src/services/services-context';
 import type { ConfirmationRequest } from '@/src/services/system-dialogs';
-import { getJobSource, type AnalysisJob } from '@/src/stores/analysis-job';
+import { getJobSource, isReanalysis, type AnalysisJob } from '@/src/stores/analysis-job';
 
 const IMPORT_CONFIRMATION: ConfirmationRequest = {
   title: 'Discard this session?',
@@ -17,19 +17,14 @@ const RECORDING_CONFIRMATION: ConfirmationRequest = {
   message: "Your recording isn't saved anywhere else, so it will be gone for good.",
 };
 
-const GRADED_IMPORT_CONFIRMATION: ConfirmationRequest = {
-  ...IMPORT_CONFIRMATION,
-  message: 'It will be removed from your library and your progress. The original video stays in your photos.',
-};
-
 /**
- * Returns the handler of Cancel and Discard, which asks for confirmation unless the session is an import that
- * was never graded. Back navigation during a job may be accidental, so it always asks for confirmation.
+ * Returns the handler of Cancel and Discard, which asks for confirmation before it deletes a recording. Back
+ * navigation may be accidental, so it also asks for an import. A re-analysis deletes nothing, so neither asks.
  */
 export function useDiscardJob(job: AnalysisJob): () => Promise<void> {
   const { systemDialogs } = useServices();
   const { analysis } = useStores();
-  const requiredConfirmation = getRequiredConfirmation(job);
+  const isRecording = getJobSource(job) === 'recorded';
 
   async function discardJob(): Promise<void> {
     try {
@@ -43,20 +38,15 @@ export function useDiscardJob(job: AnalysisJob): () => Promise<void> {
   }
 
   async function confirmAndDiscardJob(): Promise<void> {
-    const confirmation = requiredConfirmation ?? IMPORT_CONFIRMATION;
+    if (isReanalysis(job)) return discardJob();
+    const confirmation = isRecording ? RECORDING_CONFIRMATION : IMPORT_CONFIRMATION;
     const isConfirmed = await systemDialogs.confirmDestructiveAction(confirmation);
     // The job continues behind the dialog. A session that has completed and opened meanwhile is kept.
     if (isConfirmed && isDiscardable(analysis.getState().job)) await discardJob();
   }
 
   usePreventRemove(job.status === 'preparing' || job.status === 'running', confirmAndDiscardJob);
-  return requiredConfirmation ? confirmAndDiscardJob : discardJob;
-}
-
-function getRequiredConfirmation(job: AnalysisJob): ConfirmationRequest | null {
-  if (getJobSource(job) === 'recorded') return RECORDING_CONFIRMATION;
-  const wasGraded = 'session' in job && job.session.revision > 0;
-  return wasGraded ? GRADED_IMPORT_CONFIRMATION : null;
+  return isRecording ? confirmAndDiscardJob : discardJob;
 }
 
 function isDiscardable({ status }: AnalysisJob): boolean {

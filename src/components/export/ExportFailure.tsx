@@ -5,6 +5,7 @@ import { ActionButton } from '@/src/components/ui/ActionButton';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { navigateBack } from '@/src/components/ui/navigate-back';
 import { StackHeader } from '@/src/components/ui/StackHeader';
+import { useAnalyzeAgain } from '@/src/hooks/use-analyze-again';
 import { useExportStore } from '@/src/hooks/use-stores';
 import { useServices } from '@/src/services/services-context';
 import type { ExportFailureCause } from '@/src/sessions/export-failure';
@@ -20,10 +21,12 @@ interface ExportFailureProps {
 export function ExportFailure({ session, cause }: ExportFailureProps): ReactElement {
   const { systemDialogs } = useServices();
   const startExport = useExportStore((state) => state.startExport);
+  const analyzeAgain = useAnalyzeAgain(session.id);
   const { isRetryable, ...description } = describeExportFailure(cause, session);
   const isDenied = cause === 'permission-denied';
   const needsVideoSpeed = cause === 'video-speed-needed';
-  const lastButtonVariant = isDenied || needsVideoSpeed ? 'neutral' : 'main';
+  const isCorrupt = cause === 'corrupt';
+  const lastButtonVariant = isDenied || needsVideoSpeed || isCorrupt ? 'neutral' : 'main';
 
   return (
     <>
@@ -42,6 +45,7 @@ export function ExportFailure({ session, cause }: ExportFailureProps): ReactElem
             onPress={() => router.dismissTo(`/session/${session.id}`)}
           />
         )}
+        {isCorrupt && <ActionButton label="Analyse again" icon="refresh" onPress={analyzeAgain} />}
         {isRetryable ? (
           <ActionButton
             label="Retry"
