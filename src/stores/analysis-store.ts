@@ -23,6 +23,8 @@ export interface AnalysisState {
   analyzeTruncatedVideo(session: Session): void;
   /** Cancel and Discard: returns to idle at once, then deletes the job's session unless it was graded before. */
   cancelAnalysis(): Promise<void>;
+  /** Stops the job and returns to idle. Its session stays stored and resumable. */
+  interruptAnalysis(): void;
   /** Returns to idle after a job has ended, and deletes nothing. */
   dismissJob(): void;
 }
@@ -114,6 +116,11 @@ export function createAnalysisStore(
         } finally {
           cancelledSessionIds.delete(session.id);
         }
+      },
+
+      interruptAnalysis() {
+        set({ job: { status: 'idle' } });
+        void abortTask();
       },
 
       dismissJob() {

@@ -16,6 +16,8 @@ export function StoresProvider({ children }: StoresProviderProps): ReactElement 
   useEffect(() => {
     void stores.settings.getState().loadSettings();
     void stores.library.getState().loadLibrary();
+    // Android can recreate the activity in a running process. The next stores must not share a session with this job.
+    return stores.analysis.getState().interruptAnalysis;
   }, [stores]);
 
   return <StoresContext value={stores}>{children}</StoresContext>;
