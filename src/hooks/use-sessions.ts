@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import { SCORING_VERSION } from '@/src/analysis/analyze-samples';
+import type { UnreadableSession } from '@/src/sessions/read-library';
 import { hasOutdatedScores } from '@/src/sessions/regrade-session';
 import type { Session } from '@/src/storage/session-schema';
 import type { DataErrorCause } from '@/src/storage/storage-errors';
@@ -13,8 +14,13 @@ export function useSession(sessionId: string | undefined): Session | undefined {
 
 /** Returns the sessions whose analysis has completed, newest first. */
 export function useReadySessions(): Session[] {
-  const sessions = useLibraryStore((state) => state.sessions);
+  const sessions = useLibraryStore((state) => state.listedSessions);
   return useMemo(() => sessions.filter(({ status }) => status === 'ready'), [sessions]);
+}
+
+/** Returns the unreadable sessions that a new analysis can rebuild. */
+export function useRecoverableSessions(): UnreadableSession[] {
+  return useLibraryStore((state) => state.unreadableSessions).filter(({ cause }) => cause !== 'newer-format');
 }
 
 /** Returns why `session` cannot get the current `SCORING_VERSION`, or null when it has it or awaits its re-grade. */

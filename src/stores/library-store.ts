@@ -12,10 +12,20 @@ import { createSerialQueue } from '@/src/storage/serial-queue';
 import type { Session } from '@/src/storage/session-schema';
 import { getDataErrorCause, type DataErrorCause } from '@/src/storage/storage-errors';
 
+import { throttleProgress } from './throttle-progress';
+
+/** Rendering Home costs several times as much as re-grading a short session. */
+const REGRADE_LIST_INTERVAL_MS = 2000;
+
 export interface LibraryState {
   status: 'loading' | 'ready' | 'failed';
   /** Newest first, in every status. */
   sessions: Session[];
+  /**
+   * `sessions` for the screens that list them. Background re-grades reach it in batches, and every other change at
+   * once. An entry with outdated scores can therefore have a `revision` that is already deleted.
+   */
+  listedSessions: Session[];
   unreadableSessions: UnreadableSession[];
   /** Why the background re-grade failed, by session id. */
   regradeFailures: Partial<Record<string, DataErrorCause>>;
@@ -41,6 +51,10 @@ export function createLibraryStore(context: WorkflowContext): LibraryStore {
   const enqueueRegrade = createSerialQueue();
   let loadCount = 0;
 
+  function updateListedSessions(): void {
+    store.setState(({ sessions }) => ({ listedSessions: sessions }));
+  }
+
   /** Each re-grade reads the corrections that the previous one stored. */
   function applyCorrection(sessionId: string, updateCorrections: CorrectionsUpdate): Promise<void> {
     return enqueueRegrade(async () => {
@@ -51,17 +65,21 @@ export function createLibraryStore(context: WorkflowContext): LibraryStore {
 
   /** Enqueues one session at a time, so that a correction waits for at most one background re-grade. */
   async function regradeOutdatedSessions(): Promise<void> {
+    const reportProgress = throttleProgress<void>(updateListedSessions, REGRADE_LIST_INTERVAL_MS);
     for (const { id } of store.getState().sessions.filter(hasOutdatedScores)) {
       await enqueueRegrade(() => regradeIfOutdated(id));
+      reportProgress();
     }
+    updateListedSessions();
   }
 
   async function regradeIfOutdated(sessionId: string): Promise<void> {
-    const { sessions, upsertSession } = store.getState();
+    const { sessions } = store.getState();
     // A correction, a reset or a deletion may have preceded this task.
     if (!sessions.some((session) => session.id === sessionId && hasOutdatedScores(session))) return;
     try {
-      upsertSession(await regradeSession(context, sessionId));
+      const session = await regradeSession(context, sessionId);
+      store.setState((state) => ({ sessions: replaceSession(state.sessions, session) }));
     } catch (error) {
       store.setState(({ regradeFailures }) => ({
         regradeFailures: { ...regradeFailures, [sessionId]: getDataErrorCause(error) },
@@ -72,6 +90,7 @@ export function createLibraryStore(context: WorkflowContext): LibraryStore {
   const store = createStore<LibraryState>((set, get) => ({
     status: 'loading',
     sessions: [],
+    listedSessions: [],
     unreadableSessions: [],
     regradeFailures: {},
 
@@ -82,7 +101,7 @@ export function createLibraryStore(context: WorkflowContext): LibraryStore {
         const { sessions, unreadableSessions } = await (loadCount === 1
           ? loadLibrary(context)
           : readLibrary(context));
-        set({ status: 'ready', sessions: sortNewestFirst(sessions), unreadableSessions });
+        set({ status: 'ready', ...createSessionLists(sessions), unreadableSessions });
         void regradeOutdatedSessions();
       } catch {
         set({ status: 'failed' });
@@ -91,7 +110,7 @@ export function createLibraryStore(context: WorkflowContext): LibraryStore {
 
     upsertSession(session) {
       set({
-        sessions: sortNewestFirst([session, ...excludeId(get().sessions, session.id)]),
+        ...createSessionLists([session, ...excludeId(get().sessions, session.id)]),
         unreadableSessions: excludeId(get().unreadableSessions, session.id),
       });
     },
@@ -121,12 +140,23 @@ export function createLibraryStore(context: WorkflowContext): LibraryStore {
       await context.repository.deleteSession(sessionId);
       const { sessions, unreadableSessions } = get();
       set({
-        sessions: excludeId(sessions, sessionId),
+        ...createSessionLists(excludeId(sessions, sessionId)),
         unreadableSessions: excludeId(unreadableSessions, sessionId),
       });
     },
   }));
   return store;
+}
+
+function createSessionLists(
+  unsortedSessions: readonly Session[],
+): Pick<LibraryState, 'sessions' | 'listedSessions'> {
+  const sessions = sortNewestFirst(unsortedSessions);
+  return { sessions, listedSessions: sessions };
+}
+
+function replaceSession(sessions: readonly Session[], replacement: Session): Session[] {
+  return sessions.map((session) => (session.id === replacement.id ? replacement : session));
 }
 
 /** ISO timestamps in UTC sort as plain strings. The id makes the order total. */

@@ -26,10 +26,7 @@ export function SeriesLine({ model, series, bounds, xScale, yScale }: SeriesLine
     () => downsampleSeries(xValues, yValues, pixelCount),
     [xValues, yValues, pixelCount],
   );
-  const dots =
-    dotRadius === undefined
-      ? findIsolatedPoints(points)
-      : Array.from(xValues, (x, index) => ({ x, y: yValues[index] }));
+  const dots = dotRadius === undefined ? findIsolatedPoints(points) : points;
 
   function projectPoint({ x, y }: ChartPoint): PointsArray[number] {
     return { x: xScale(x), xValue: x, y: y === null ? null : yScale(y), yValue: y };

@@ -14,7 +14,7 @@ import { TrendSection } from './TrendSection';
 import { UnfinishedSessionCard } from './UnfinishedSessionCard';
 
 export function HomeContent(): ReactElement {
-  const sessions = useLibraryStore((state) => state.sessions);
+  const sessions = useLibraryStore((state) => state.listedSessions);
   const paddingBottom = useFloatingControlsPadding();
   if (sessions.length === 0) return <EmptyHome />;
 

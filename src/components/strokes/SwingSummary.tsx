@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import type { SlowMotionFactor, Swing } from '@/src/analysis/types';
@@ -22,7 +22,10 @@ interface SwingSummaryProps {
 }
 
 /** The swing's title and scores, or the reason why it is ungraded. Contains no control. */
-export function SwingSummary({ swing, slowMotionFactor }: SwingSummaryProps): ReactElement {
+export const SwingSummary = memo(function SwingSummary({
+  swing,
+  slowMotionFactor,
+}: SwingSummaryProps): ReactElement {
   return (
     <View style={styles.summary}>
       <View style={styles.row}>
@@ -50,7 +53,7 @@ export function SwingSummary({ swing, slowMotionFactor }: SwingSummaryProps): Re
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.md },

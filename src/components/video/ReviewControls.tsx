@@ -94,7 +94,7 @@ function ElapsedTime({
 }): ReactElement {
   const elapsedTime = useStore(playback, ({ timeMs }) => formatTimestamp(timeMs));
   return (
-    <View aria-hidden style={styles.time}>
+    <View aria-hidden style={styles.time} testID="time-readout">
       <Text style={textStyles.numberSmall} testID="elapsed-time">
         {elapsedTime}
       </Text>

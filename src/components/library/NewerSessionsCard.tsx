@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import { RecoveryCard } from '@/src/components/session/RecoveryCard';
+import { formatSessionCount } from '@/src/format/sessions';
+import { useLibraryStore } from '@/src/hooks/use-stores';
+
+/** One card for all sessions in a newer format, or nothing when there is none. */
+export function NewerSessionsCard(): ReactElement | null {
+  const newerSessionCount = useLibraryStore(
+    ({ unreadableSessions }) => unreadableSessions.filter(({ cause }) => cause === 'newer-format').length,
+  );
+  if (newerSessionCount === 0) return null;
+
+  return (
+    <RecoveryCard
+      icon="arrow-up-circle"
+      title={`Couldn't open ${formatSessionCount(newerSessionCount)}`}
+      message="Saved by a newer version of CourtCoil. Update the app to see everything."
+      testID="newer-sessions-card"
+    />
+  );
+}
