@@ -26,8 +26,8 @@ export function HomeContent(): ReactElement {
       {unfinishedSession && <UnfinishedSessionCard session={unfinishedSession} />}
       <UnreadableSessionCards maxVideoCount={1} />
       {latestSession && <LatestSessionCard session={latestSession} />}
-      <HomeActions />
       <TrendSection sessions={sessions} />
+      <HomeActions />
       <RecentSessions sessions={sessions} />
     </ScrollView>
   );
