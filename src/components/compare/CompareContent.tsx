@@ -64,6 +64,6 @@ export function CompareContent({ mode }: { mode: ComparisonMode }): ReactElement
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { gap: spacing.md, paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
+  content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
   notice: { borderRadius: radii.control },
 });

@@ -21,7 +21,7 @@ import { useSwingClip, type SwingSource } from './use-swing-clip';
 const RESERVED_HEIGHT = 380;
 // Multiples of a video's width.
 const MIN_VIDEO_HEIGHT_SCALE = 1.12;
-const MAX_VIDEO_HEIGHT_SCALE = 1.5;
+const MAX_VIDEO_HEIGHT_SCALE = 1.3;
 
 interface SynchronizedSwingsProps {
   before: SwingSource;
