@@ -27,7 +27,7 @@ function expectFailure(title: string) {
 }
 
 async function retryExport() {
-  await pressButton('Retry');
+  await pressButton('Try again');
   await advanceRender();
 }
 
@@ -47,7 +47,7 @@ describe('Photos permission denied', () => {
     expect(services.systemDialogs.openedSettingsCount).toBe(1);
   });
 
-  test('Retry saves the video after the permission is granted', async () => {
+  test('a retry saves the video after the permission is granted', async () => {
     services.photoLibrary.isPermissionGranted = true;
 
     await retryExport();
@@ -55,9 +55,9 @@ describe('Photos permission denied', () => {
     expect(services.photoLibrary.savedVideoUris).toHaveLength(1);
   });
 
-  test('a double tap on Retry starts one render', async () => {
+  test('a double tap on Try again starts one render', async () => {
     const renderVideo = jest.spyOn(services.overlayRenderer, 'renderVideo');
-    const retryButton = screen.getByRole('button', { name: 'Retry' });
+    const retryButton = screen.getByRole('button', { name: 'Try again' });
 
     await act(async () => {
       fireEvent.press(retryButton);
@@ -111,7 +111,7 @@ describe('backgrounding', () => {
     expectFailure('The export was interrupted');
   });
 
-  test('Retry saves an interrupted export', async () => {
+  test('a retry saves an interrupted export', async () => {
     services.overlayRenderer.errorCode = 'export-failed';
     await runBackgroundedExport();
     services.overlayRenderer.errorCode = null;
@@ -128,13 +128,13 @@ describe('backgrounding', () => {
   });
 });
 
-test('names a missing video file, and offers no Retry', async () => {
+test('names a missing video file, and offers no retry', async () => {
   await services.fileStorage.deletePath(getVideoPath(sessionId, 'clip.mp4'));
 
   await startExport();
 
   expectFailure("This session's video is missing");
-  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
 });
 
 test('names a corrupt sample file', async () => {

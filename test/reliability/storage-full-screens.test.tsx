@@ -104,10 +104,10 @@ describe('storage that fills during export', () => {
     expect(listStoredData(services)).toEqual(dataBeforeExport);
   });
 
-  test('lets Retry save the video once space is free', async () => {
+  test('lets a retry save the video once space is free', async () => {
     services.overlayRenderer.errorCode = null;
 
-    await pressButton('Retry');
+    await pressButton('Try again');
     await advanceRender();
 
     expect(services.photoLibrary.savedVideoUris).toHaveLength(1);

@@ -12,7 +12,7 @@ import { COMPONENT_LABELS, getSwingNumber } from '@/src/format/swings';
 import { spacing } from '@/src/theme/layout';
 import { textStyles } from '@/src/theme/typography';
 
-const CAPTIONS: Record<ScoreExtreme, string> = { highest: 'Your best', lowest: 'Shows it most' };
+const CAPTIONS: Record<ScoreExtreme, string> = { highest: 'Your best', lowest: 'Your lowest' };
 
 interface ExampleSwingLinkProps {
   sessionId: string;

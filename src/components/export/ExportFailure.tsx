@@ -48,7 +48,7 @@ export function ExportFailure({ session, cause }: ExportFailureProps): ReactElem
         {isCorrupt && <ActionButton label="Analyse again" icon="refresh" onPress={analyzeAgain} />}
         {isRetryable ? (
           <ActionButton
-            label="Retry"
+            label="Try again"
             icon="refresh"
             variant={lastButtonVariant}
             onPress={() => startExport(session.id)}
