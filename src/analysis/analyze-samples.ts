@@ -11,6 +11,7 @@ import { computeFrameMetrics } from './metrics/frame-metrics';
 import { createEmptyGrade, gradeSwing } from './scoring/grade-swing';
 import { readTimeline } from './series/timeline';
 import { summarizeSession } from './session-summary';
+import { mapInStages, runStages, type Stages } from './stages';
 import { createSwingRecord } from './swing-record';
 import type { Corrections, HandedHint, SessionSummary, Swing } from './types';
 
@@ -33,42 +34,33 @@ export interface AnalysisResult {
 export function* analyzeSamplesInStages(
   samples: JointSamples,
   { sessionId, handedHint, corrections }: AnalysisOptions,
-): Generator<void, AnalysisResult> {
+): Stages<AnalysisResult> {
   const slowMotionFactor = corrections.slowMotionFactor ?? 1;
   const timeline = readTimeline(samples, slowMotionFactor);
+  yield;
+
   const joints = readJointSeries(samples);
   yield;
 
-  const swappedJointMask = repairSwappedJoints(joints, timeline);
+  const swappedJointMask = yield* repairSwappedJoints(joints, timeline);
+  const body = yield* buildBodySeries(joints, timeline);
+  const metrics = yield* computeFrameMetrics(body);
+  const wristMotion = yield* computeWristMotion(body);
+  const slowMotionSuspected =
+    corrections.slowMotionFactor === null && (yield* isSlowMotion(wristMotion, timeline));
   yield;
 
-  const body = buildBodySeries(joints, timeline);
-  yield;
-
-  const metrics = computeFrameMetrics(body);
-  yield;
-
-  const wristMotion = computeWristMotion(body);
-  yield;
-
-  const slowMotionSuspected = corrections.slowMotionFactor === null && isSlowMotion(wristMotion, timeline);
-  const detections = detectSwings(body, wristMotion, handedHint);
-  yield;
-
-  const swings = detections.map((detection, index) => {
+  const detections = yield* detectSwings(body, wristMotion, handedHint);
+  const swings = yield* mapInStages(detections, (detection, index) => {
     const measuredSwing = measureSwing(detection, body, metrics);
     const grade = slowMotionSuspected ? createEmptyGrade(detection.type) : gradeSwing(measuredSwing);
     return createSwingRecord(measuredSwing, grade, { sessionId, index, timeline, corrections });
   });
-  yield;
 
   const summary = { ...summarizeSession(swings, metrics), slowMotionFactor, slowMotionSuspected };
   return { metrics: { ...metrics, swappedJointMask }, swings, summary };
 }
 
 export function analyzeSamples(samples: JointSamples, options: AnalysisOptions): AnalysisResult {
-  const stages = analyzeSamplesInStages(samples, options);
-  let step = stages.next();
-  while (!step.done) step = stages.next();
-  return step.value;
+  return runStages(analyzeSamplesInStages(samples, options));
 }

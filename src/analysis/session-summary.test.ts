@@ -2,8 +2,9 @@ import { createFigureBody } from '@/test/fixtures/stick-figure';
 import { createSwing, createUngradedSwing } from '@/test/fixtures/swings';
 import { computeFrameMetrics } from './metrics/frame-metrics';
 import { summarizeSession } from './session-summary';
+import { runStages } from './stages';
 
-const metrics = computeFrameMetrics(createFigureBody(() => ({ leftElbow: null })));
+const metrics = runStages(computeFrameMetrics(createFigureBody(() => ({ leftElbow: null }))));
 
 test('an ungraded swing is counted but has no effect on the median', () => {
   const swings = [createSwing({ score: 40 }), createSwing({ score: 80 }), createUngradedSwing()];

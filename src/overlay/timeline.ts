@@ -11,16 +11,23 @@ const MAX_SAMPLE_DURATION_MS = 300;
 
 type ReadoutOptions = Pick<DisplayListOptions, 'includeReadout'>;
 
-/** Yields the skeleton and readout of every sample in ascending time, for export. */
+/** Yields the skeleton and readout of every sample in ascending time, for export. `swings` ascend in time. */
 export function* generateTimedDisplayLists(
   samples: SessionSamples,
   swings: readonly Swing[],
 ): Generator<TimedDisplayList> {
+  // The swings in progress, so that no frame scans all of them.
+  let startIndex = 0;
+  let endIndex = 0;
   for (let frameIndex = 0; frameIndex < samples.frameCount; frameIndex++) {
+    const startMs = getSampleTimeMs(samples, frameIndex);
+    while (endIndex < swings.length && swings[endIndex].startMs <= startMs) endIndex++;
+    while (startIndex < endIndex && swings[startIndex].endMs < startMs) startIndex++;
+    const currentSwings = swings.slice(startIndex, endIndex);
     yield {
-      startMs: getSampleTimeMs(samples, frameIndex),
+      startMs,
       endMs: getSampleEndMs(samples, frameIndex),
-      primitives: buildFrameDisplayList(samples, swings, frameIndex, { includeReadout: true }),
+      primitives: buildFrameDisplayList(samples, currentSwings, frameIndex, { includeReadout: true }),
     };
   }
 }

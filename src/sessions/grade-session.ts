@@ -7,6 +7,9 @@ import type { Session } from '@/src/storage/session-schema';
 
 import type { WorkflowContext } from './workflow-context';
 
+/** A timer can wait for the next display frame, so shorter stages run together until they reach this duration. */
+const MIN_TASK_DURATION_MS = 16;
+
 /** Grades `samples` with the session's stored corrections, saves the result and returns the ready session. */
 export async function gradeSession(
   { repository }: WorkflowContext,
@@ -26,9 +29,13 @@ export async function computeAnalysis(
   signal?: AbortSignal,
 ): Promise<AnalysisResult> {
   const stages = analyzeSamplesInStages(samples, { sessionId: id, handedHint, corrections });
+  let taskStartMs = -Infinity;
   let stage = stages.next();
   while (!stage.done) {
-    await yieldToEventLoop();
+    if (performance.now() - taskStartMs >= MIN_TASK_DURATION_MS) {
+      await yieldToEventLoop();
+      taskStartMs = performance.now();
+    }
     if (signal) throwIfAborted(signal);
     stage = stages.next();
   }

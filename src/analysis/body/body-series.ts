@@ -9,6 +9,7 @@ import {
   subtractVectors,
   type VectorSeries,
 } from '@/src/analysis/series/vectors';
+import type { Stages } from '@/src/analysis/stages';
 import type { Arm } from '@/src/analysis/types';
 import { computeTorsoVectors, type JointSeries } from './joint-series';
 import { splitTracksAtSceneCuts } from './scene-cuts';
@@ -39,28 +40,39 @@ export interface BodySeries {
   wristHeightTorso: Record<Arm, Series>;
 }
 
-export function buildBodySeries(joints: JointSeries, timeline: Timeline): BodySeries {
+export function* buildBodySeries(joints: JointSeries, timeline: Timeline): Stages<BodySeries> {
   const torsoVector = computeTorsoVectors(joints);
   const torsoLength = computeLengths(torsoVector).map((length) =>
     length < MIN_SEGMENT_LENGTH_PX ? NaN : length,
   );
   const medianTorsoLength = computeMedian(torsoLength);
   const localTorsoLength = computeRunningMedian(torsoLength, timeline, LOCAL_TORSO_RADIUS_MS);
+  yield;
+
   const smoothAxis = (axis: Series): Series =>
     computeRunningMean(
       computeRunningMedian(axis, timeline, LINE_OUTLIER_RADIUS_MS),
       timeline,
       LINE_SMOOTHING_RADIUS_MS,
     );
+  const shoulderVector = mapAxes(subtractVectors(joints.rightShoulder, joints.leftShoulder), smoothAxis);
+  yield;
+
+  const hipVector = mapAxes(subtractVectors(joints.rightHip, joints.leftHip), smoothAxis);
+  yield;
+
+  const splitTimeline = splitTracksAtSceneCuts(joints, timeline, localTorsoLength);
+  yield;
+
   return {
-    timeline: splitTracksAtSceneCuts(joints, timeline, localTorsoLength),
+    timeline: splitTimeline,
     joints,
     torsoVector,
     torsoLength,
     medianTorsoLength,
     localTorsoLength,
-    shoulderVector: mapAxes(subtractVectors(joints.rightShoulder, joints.leftShoulder), smoothAxis),
-    hipVector: mapAxes(subtractVectors(joints.rightHip, joints.leftHip), smoothAxis),
+    shoulderVector,
+    hipVector,
     wristHeightTorso: computeWristHeights(joints, medianTorsoLength),
   };
 }

@@ -37,5 +37,8 @@ export function computeDistance(
   end: VectorSeries,
   endIndex: number,
 ): number {
-  return Math.hypot(end.x[endIndex] - start.x[startIndex], end.y[endIndex] - start.y[startIndex]);
+  const x = end.x[endIndex] - start.x[startIndex];
+  const y = end.y[endIndex] - start.y[startIndex];
+  // Faster than `Math.hypot`, whose overflow protection pixel values do not need.
+  return Math.sqrt(x * x + y * y);
 }

@@ -1,5 +1,6 @@
 import { analyzeTrack, trackPlayer } from '@/src/analysis/analyze-track';
 import { readTimeline } from '@/src/analysis/series/timeline';
+import { runStages } from '@/src/analysis/stages';
 import { generatePlayerTrack } from '@/test/fixtures/player-track';
 import { concatenateTracks, trimTrack } from '@/test/fixtures/track-timing';
 import { panCamera, removePlayer } from '@/test/fixtures/track-transforms';
@@ -8,7 +9,9 @@ import { readJointSeries } from './joint-series';
 
 function findCutTimes(track) {
   const samples = trackPlayer(track);
-  const { timesMs, trackIds } = buildBodySeries(readJointSeries(samples), readTimeline(samples, 1)).timeline;
+  const { timesMs, trackIds } = runStages(
+    buildBodySeries(readJointSeries(samples), readTimeline(samples, 1)),
+  ).timeline;
   return [...timesMs].filter((_, index) => trackIds[index] > trackIds[index - 1]);
 }
 

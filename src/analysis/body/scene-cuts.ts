@@ -1,5 +1,5 @@
-import { createSeries, type Series } from '@/src/analysis/series/series';
-import { computeMedian } from '@/src/analysis/series/statistics';
+import type { Series } from '@/src/analysis/series/series';
+import { readQuantile } from '@/src/analysis/series/statistics';
 import { findFrameRange, type Timeline, type TimeWindow } from '@/src/analysis/series/timeline';
 import { ARMS } from '@/src/analysis/types';
 import { computeDistance, type JointSeries } from './joint-series';
@@ -24,16 +24,21 @@ function computeBodyMotion(joints: JointSeries, { timesMs }: Timeline, torsoLeng
   const limbJoints = LIMB_JOINT_NAMES.map((name) => joints[name]);
   const stepsTorso = new Float32Array(timesMs.length);
   const speedsTorsoPerMs = new Float32Array(timesMs.length);
+  // Reused, because `computeMedian` would allocate typed arrays in every frame.
+  const stepsPx = new Float32Array(limbJoints.length);
   let previousIndex = -1;
   let lastTorsoLength = NaN;
   for (let index = 0; index < timesMs.length; index++) {
     if (limbJoints.every(({ x }) => Number.isNaN(x[index]))) continue;
     lastTorsoLength = torsoLength[index] || lastTorsoLength;
     if (previousIndex >= 0) {
-      const stepsPx = createSeries(limbJoints.length, (jointIndex) =>
-        computeDistance(limbJoints[jointIndex], previousIndex, limbJoints[jointIndex], index),
-      );
-      stepsTorso[index] = computeMedian(stepsPx) / lastTorsoLength || 0;
+      let stepCount = 0;
+      for (const joint of limbJoints) {
+        const stepPx = computeDistance(joint, previousIndex, joint, index);
+        if (!Number.isNaN(stepPx)) stepsPx[stepCount++] = stepPx;
+      }
+      const medianStepPx = readQuantile(stepsPx.fill(Infinity, stepCount).sort(), stepCount, 0.5);
+      stepsTorso[index] = medianStepPx / lastTorsoLength || 0;
       speedsTorsoPerMs[index] = stepsTorso[index] / (timesMs[index] - timesMs[previousIndex]);
     }
     previousIndex = index;

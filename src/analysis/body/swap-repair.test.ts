@@ -1,5 +1,6 @@
 import { JOINT_NAMES } from '@/src/analysis/joints';
 import { readTimeline } from '@/src/analysis/series/timeline';
+import { runStages } from '@/src/analysis/stages';
 import { createFigureSamples } from '@/test/fixtures/stick-figure';
 import { readJointSeries } from './joint-series';
 import { repairSwappedJoints } from './swap-repair';
@@ -19,7 +20,7 @@ function createArmPose(offsetPx) {
 function repairArms(getOffsetPx) {
   const samples = createFigureSamples((timeMs) => createArmPose(getOffsetPx(timeMs)));
   const joints = readJointSeries(samples);
-  return { joints, mask: repairSwappedJoints(joints, readTimeline(samples, 1)) };
+  return { joints, mask: runStages(repairSwappedJoints(joints, readTimeline(samples, 1))) };
 }
 
 const getSwappedOffsetPx = (timeMs) => (timeMs >= 1000 && timeMs < 1060 ? -40 : 40);

@@ -3,6 +3,7 @@ import type { Series } from '@/src/analysis/series/series';
 import { computeMedian } from '@/src/analysis/series/statistics';
 import type { Timeline } from '@/src/analysis/series/timeline';
 import { computeLengths, type VectorSeries } from '@/src/analysis/series/vectors';
+import type { Stages } from '@/src/analysis/stages';
 import { computeDistance, computeTorsoVectors, type JointSeries } from './joint-series';
 
 /** The joints whose labels are exchanged together. No measurement depends on the side of an eye or an ear. */
@@ -23,7 +24,7 @@ interface JointPair {
 }
 
 /** Exchanges, in place, the left and right joints that the detector mislabelled. Returns `swappedJointMask`. */
-export function repairSwappedJoints(joints: JointSeries, { timesMs }: Timeline): Series {
+export function* repairSwappedJoints(joints: JointSeries, { timesMs }: Timeline): Stages<Series> {
   const swappedJointMask = new Float32Array(timesMs.length);
   const torsoLength = computeMedian(computeLengths(computeTorsoVectors(joints)));
   if (Number.isNaN(torsoLength)) return swappedJointMask;
@@ -42,6 +43,7 @@ export function repairSwappedJoints(joints: JointSeries, { timesMs }: Timeline):
         swappedJointMask[index] |= jointMask;
       }
     }
+    yield;
   }
   return swappedJointMask;
 }

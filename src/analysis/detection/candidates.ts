@@ -32,13 +32,17 @@ const SWAP_WINDOW: TimeWindow = { startMs: -100, endMs: 100 };
 /** In a swap, each wrist ends within this share of the wrists' separation from where the other one started. */
 const MAX_SWAP_OFFSET_SHARE = 0.25;
 
-/** A peak of wrist speed that is fast and long enough to be part of a swing. */
-export interface Candidate {
+/** A local maximum of the faster wrist's speed. Detector jitter gives one stroke many of them. */
+export interface SpeedPeak {
   peakIndex: number;
   peakMs: number;
   trackId: number;
   fasterArm: Arm;
   speedTorsoPerSec: number;
+}
+
+/** A peak of wrist speed that is fast and long enough to be part of a swing. */
+export interface Candidate extends SpeedPeak {
   /** True for a slow peak just after the wrist reappears, which is the follow-through of an unseen stroke. */
   isHidden: boolean;
 }
@@ -55,12 +59,11 @@ function isTurningFast(
 function isSwingPath(position: VectorSeries, range: FrameRange, minTravelTorso: number): boolean {
   const { x, y } = position;
   const travelTorso = computeExtent(position, range);
+  if (travelTorso < minTravelTorso) return false;
   const stepsTorso = mapFrameRange({ ...range, startIndex: range.startIndex + 1 }, (index) =>
     Math.hypot(x[index] - x[index - 1], y[index] - y[index - 1]),
   );
-  return (
-    travelTorso >= minTravelTorso && computeMaximum(stepsTorso) <= MAX_SINGLE_FRAME_TRAVEL_SHARE * travelTorso
-  );
+  return computeMaximum(stepsTorso) <= MAX_SINGLE_FRAME_TRAVEL_SHARE * travelTorso;
 }
 
 /** A left/right swap that is gradual or long escapes repair. Unlike a stroke, it exchanges the wrists' positions. */
@@ -74,10 +77,10 @@ function isWristSwap({ left, right }: WristMotion, { startIndex, endIndex }: Fra
   );
 }
 
-export function findCandidates(body: BodySeries, motion: WristMotion): Candidate[] {
-  const { timeline } = body;
+/** Returns the peaks in ascending time. */
+export function findSpeedPeaks({ timeline }: BodySeries, motion: WristMotion): SpeedPeak[] {
   const speeds = mergeMaxima(motion.left.speed, motion.right.speed);
-  const candidates: Candidate[] = [];
+  const peaks: SpeedPeak[] = [];
   for (let index = 1; index < speeds.length; index++) {
     const speed = speeds[index];
     // Written with negations so that a missing neighbour does not disqualify a peak.
@@ -86,22 +89,29 @@ export function findCandidates(body: BodySeries, motion: WristMotion): Candidate
       !(speeds[index - 1] >= speed) &&
       !(speeds[index + 1] > speed);
     if (!isPeak) continue;
-    const requiredShare = isTurningFast(body, index) ? MIN_VISIBLE_SHARE : 1;
-    if (speed < requiredShare * MIN_SWING_SPEED_TORSO_PER_SEC) continue;
-    const fasterArm = speed === motion.right.speed[index] ? 'right' : 'left';
-    const { position } = motion[fasterArm];
-    const range = findFrameRange(timeline, index, TRAVEL_WINDOW);
-    if (!isSwingPath(position, range, requiredShare * MIN_WRIST_TRAVEL_TORSO)) continue;
-    if (isWristSwap(motion, findFrameRange(timeline, index, SWAP_WINDOW))) continue;
-    const wasWristMissing = position.x.subarray(range.startIndex, index).some(Number.isNaN);
-    candidates.push({
+
+    peaks.push({
       peakIndex: index,
       peakMs: timeline.timesMs[index],
       trackId: timeline.trackIds[index],
-      fasterArm,
+      fasterArm: speed === motion.right.speed[index] ? 'right' : 'left',
       speedTorsoPerSec: speed,
-      isHidden: wasWristMissing && speed < MIN_SWING_SPEED_TORSO_PER_SEC,
     });
   }
-  return candidates;
+  return peaks;
+}
+
+/** Returns null when `peak` cannot be part of a swing. */
+export function createCandidate(peak: SpeedPeak, body: BodySeries, motion: WristMotion): Candidate | null {
+  const { peakIndex, fasterArm, speedTorsoPerSec } = peak;
+  const requiredShare = isTurningFast(body, peakIndex) ? MIN_VISIBLE_SHARE : 1;
+  if (speedTorsoPerSec < requiredShare * MIN_SWING_SPEED_TORSO_PER_SEC) return null;
+
+  const { position } = motion[fasterArm];
+  const range = findFrameRange(body.timeline, peakIndex, TRAVEL_WINDOW);
+  if (!isSwingPath(position, range, requiredShare * MIN_WRIST_TRAVEL_TORSO)) return null;
+  if (isWristSwap(motion, findFrameRange(body.timeline, peakIndex, SWAP_WINDOW))) return null;
+
+  const wasWristMissing = position.x.subarray(range.startIndex, peakIndex).some(Number.isNaN);
+  return { ...peak, isHidden: wasWristMissing && speedTorsoPerSec < MIN_SWING_SPEED_TORSO_PER_SEC };
 }

@@ -1,4 +1,5 @@
 import { clamp } from '@/src/analysis/series/statistics';
+import { runStages } from '@/src/analysis/stages';
 import { createFigureBody } from '@/test/fixtures/stick-figure';
 import { detectSwings } from './detect-swings';
 import { computeWristMotion } from './wrist-motion';
@@ -10,7 +11,7 @@ function computeDisplacement(timeMs, { peakMs, distancePx = 200, durationMs = 30
 
 function detectFigureSwings(getPose, handedHint = 'auto') {
   const body = createFigureBody(getPose, { durationMs: 4000 });
-  return detectSwings(body, computeWristMotion(body), handedHint);
+  return runStages(detectSwings(body, runStages(computeWristMotion(body)), handedHint));
 }
 
 /** Detects swings in horizontal movements of the right wrist. The torso is 100 px and the head is at y = 360. */

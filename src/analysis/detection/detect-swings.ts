@@ -1,6 +1,7 @@
 import type { BodySeries } from '@/src/analysis/body/body-series';
+import { mapInStages, type Stages } from '@/src/analysis/stages';
 import { ARMS, type Arm, type HandedHint, type SwingType } from '@/src/analysis/types';
-import { findCandidates } from './candidates';
+import { findSpeedPeaks } from './candidates';
 import { collectArmEvidence, inferHittingArm } from './hitting-arm';
 import { mergeCandidates } from './merge-candidates';
 import { findNearbyStrokes, removeIncidentalMovements } from './nearby-strokes';
@@ -21,10 +22,14 @@ export interface DetectedSwing {
 }
 
 /** Returns the session's swings in ascending time. */
-export function detectSwings(body: BodySeries, motion: WristMotion, handedHint: HandedHint): DetectedSwing[] {
-  const movements = mergeCandidates(findCandidates(body, motion), body, motion);
+export function* detectSwings(
+  body: BodySeries,
+  motion: WristMotion,
+  handedHint: HandedHint,
+): Stages<DetectedSwing[]> {
+  const movements = yield* mergeCandidates(findSpeedPeaks(body, motion), body, motion);
   const uniformSpeedMovements = removeRampMovements(movements, motion, body.timeline);
-  const strokes = removeIncidentalMovements(uniformSpeedMovements).map((stroke) => ({
+  const strokes = yield* mapInStages(removeIncidentalMovements(uniformSpeedMovements), (stroke) => ({
     ...stroke,
     ...collectArmEvidence(stroke, body, motion),
   }));

@@ -2,8 +2,9 @@ import { computeRunningMedian } from '@/src/analysis/series/filters';
 import type { FrameRange, Series } from '@/src/analysis/series/series';
 import { computeMaximum, computeMedian, computeQuantile } from '@/src/analysis/series/statistics';
 import type { Timeline } from '@/src/analysis/series/timeline';
-import { computeExtent, mapAxes, type VectorSeries } from '@/src/analysis/series/vectors';
+import { computeExtent, type VectorSeries } from '@/src/analysis/series/vectors';
 import { computeSpeeds } from '@/src/analysis/series/velocity';
+import { createRecordInStages, type Stages } from '@/src/analysis/stages';
 import { ARMS } from '@/src/analysis/types';
 import { findSlowedRange } from './speed-ramp';
 import type { WristMotion } from './wrist-motion';
@@ -96,15 +97,20 @@ function isSlowRange(paths: WristPath[], { timesMs }: Timeline, range: FrameRang
 }
 
 /** Returns true when the motion is swing-sized but slow, in the whole clip or between its speed ramps. */
-export function isSlowMotion(motion: WristMotion, timeline: Timeline): boolean {
-  const paths = ARMS.map((arm) => {
-    const position = mapAxes(motion[arm].position, (axis) =>
-      computeRunningMedian(axis, timeline, OUTLIER_RADIUS_MS),
+export function* isSlowMotion(motion: WristMotion, timeline: Timeline): Stages<boolean> {
+  const paths: WristPath[] = [];
+  for (const arm of ARMS) {
+    const position = yield* createRecordInStages(['x', 'y'], (axis) =>
+      computeRunningMedian(motion[arm].position[axis], timeline, OUTLIER_RADIUS_MS),
     );
+    const unfilteredSpeed = computeSpeeds(position, timeline);
+    yield;
+
     // The second median removes the brief speed of a jump, which the first one preserves.
-    const speed = computeRunningMedian(computeSpeeds(position, timeline), timeline, OUTLIER_RADIUS_MS);
-    return { position, speed };
-  });
+    const speed = computeRunningMedian(unfilteredSpeed, timeline, OUTLIER_RADIUS_MS);
+    paths.push({ position, speed });
+    yield;
+  }
   const clipRange = { startIndex: 0, endIndex: timeline.timesMs.length };
   return [clipRange, findSlowedRange(timeline)].some((range) => isSlowRange(paths, timeline, range));
 }

@@ -1,5 +1,4 @@
 import type { BodySeries } from '@/src/analysis/body/body-series';
-import { createRecord } from '@/src/analysis/records';
 import { computeRunningMedian, interpolateGaps } from '@/src/analysis/series/filters';
 import { createSeries, type Series } from '@/src/analysis/series/series';
 import {
@@ -10,6 +9,7 @@ import {
   type VectorSeries,
 } from '@/src/analysis/series/vectors';
 import { computeRates } from '@/src/analysis/series/velocity';
+import { createRecordInStages, type Stages } from '@/src/analysis/stages';
 import { ARMS, type Arm } from '@/src/analysis/types';
 
 /** Motion blur hides the wrist at its fastest. Interpolation lets such a swing be listed, even if ungraded. */
@@ -29,9 +29,9 @@ export interface ArmMotion {
 /** The detection signal. It contains interpolated values, so nothing is scored from it. */
 export type WristMotion = Record<Arm, ArmMotion>;
 
-export function computeWristMotion({ joints, timeline, localTorsoLength }: BodySeries): WristMotion {
+export function computeWristMotion({ joints, timeline, localTorsoLength }: BodySeries): Stages<WristMotion> {
   const midHip = computeMidpoints(joints.leftHip, joints.rightHip);
-  return createRecord(ARMS, (arm) => {
+  return createRecordInStages(ARMS, (arm) => {
     const position = mapAxes(subtractVectors(joints[`${arm}Wrist`], midHip), (offsetsPx) => {
       const offsetsTorso = createSeries(
         offsetsPx.length,

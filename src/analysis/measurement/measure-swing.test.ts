@@ -1,10 +1,11 @@
 import { computeFrameMetrics } from '@/src/analysis/metrics/frame-metrics';
+import { runStages } from '@/src/analysis/stages';
 import { createDetectedSwing, createFigureBody } from '@/test/fixtures/stick-figure';
 import { measureSwing } from './measure-swing';
 
 function measureFigure(getPose, swingOverrides = {}) {
   const body = createFigureBody(getPose);
-  return measureSwing(createDetectedSwing(swingOverrides), body, computeFrameMetrics(body));
+  return measureSwing(createDetectedSwing(swingOverrides), body, runStages(computeFrameMetrics(body)));
 }
 
 /** Returns shoulders whose vector from left to right is `(x, y)`. */

@@ -30,12 +30,17 @@ export function listObservedIntervals(
   const observedIndexes = Array.from(mapFrameRange(range, (index) => index)).filter(
     (index) => !Number.isNaN(series[index]) && trackIds[index] === trackIds[peakIndex],
   );
-  return observedIndexes.flatMap((firstIndex, offset) => {
-    if (timesMs[firstIndex] > timesMs[peakIndex] + maxPeakOffsetMs) return [];
-    const lastIndex = observedIndexes
-      .slice(offset)
-      .find((index) => timesMs[index] >= timesMs[firstIndex] + minDurationMs);
-    if (lastIndex === undefined || timesMs[lastIndex] < timesMs[peakIndex] - maxPeakOffsetMs) return [];
-    return { firstIndex, lastIndex, durationMs: timesMs[lastIndex] - timesMs[firstIndex] };
-  });
+  const intervals: ObservedInterval[] = [];
+  let lastOffset = 0;
+  for (const firstIndex of observedIndexes) {
+    if (timesMs[firstIndex] > timesMs[peakIndex] + maxPeakOffsetMs) break;
+    const minEndMs = timesMs[firstIndex] + minDurationMs;
+    while (lastOffset < observedIndexes.length && timesMs[observedIndexes[lastOffset]] < minEndMs)
+      lastOffset++;
+    if (lastOffset === observedIndexes.length) break;
+    const lastIndex = observedIndexes[lastOffset];
+    if (timesMs[lastIndex] < timesMs[peakIndex] - maxPeakOffsetMs) continue;
+    intervals.push({ firstIndex, lastIndex, durationMs: timesMs[lastIndex] - timesMs[firstIndex] });
+  }
+  return intervals;
 }

@@ -1,10 +1,11 @@
+import { runStages } from '@/src/analysis/stages';
 import { createFigureBody } from '@/test/fixtures/stick-figure';
 import { computeFrameMetrics } from './frame-metrics';
 
 /** Returns metric `name` at 1000 ms of a standing figure that holds `pose` from 800 to 1200 ms. */
 function measurePose(name, pose) {
   const body = createFigureBody((timeMs) => (Math.abs(timeMs - 1000) <= 200 ? pose : {}));
-  return computeFrameMetrics(body)[name][50];
+  return runStages(computeFrameMetrics(body))[name][50];
 }
 
 test('a straight leg has a knee angle of 180 degrees', () => {

@@ -12,6 +12,7 @@ import {
   subtractVectors,
   type VectorSeries,
 } from '@/src/analysis/series/vectors';
+import type { Stages } from '@/src/analysis/stages';
 
 const SMOOTHING_RADIUS_MS = 67;
 /** A segment's true length comes from its longer projections nearby, so the clip's duration does not affect it. */
@@ -67,13 +68,19 @@ function estimateDepths(
  * Returns the angle hip-knee-ankle in three dimensions. A straight leg is 180 degrees. A knee bends toward a
  * side-on camera, so the hip and the ankle are taken to lie on the same side of it in depth.
  */
-export function computeKneeAngles(body: BodySeries, side: 'left' | 'right'): Series {
+export function* computeKneeAngles(body: BodySeries, side: 'left' | 'right'): Stages<Series> {
   const { joints, timeline } = body;
   const thigh = subtractVectors(joints[`${side}Hip`], joints[`${side}Knee`]);
   const shin = subtractVectors(joints[`${side}Ankle`], joints[`${side}Knee`]);
   const tolerances = computeShorteningTolerances(thigh, shin, body);
+  yield;
+
   const thighDepths = estimateDepths(thigh, tolerances, body);
+  yield;
+
   const shinDepths = estimateDepths(shin, tolerances, body);
+  yield;
+
   const angles = createSeries(thighDepths.length, (index) => {
     const dotProduct =
       thigh.x[index] * shin.x[index] +

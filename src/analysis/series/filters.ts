@@ -1,4 +1,4 @@
-import { createSeries, type Series } from './series';
+import type { Series } from './series';
 import { readQuantile } from './statistics';
 import type { Timeline } from './timeline';
 
@@ -31,7 +31,8 @@ export function computeRunningQuantile(
   const maxOffsetMs = radiusMs + TIMESTAMP_TOLERANCE_MS;
   let startIndex = 0;
   let endIndex = 0;
-  return createSeries(frameCount, (index) => {
+  const result = new Float32Array(frameCount);
+  for (let index = 0; index < frameCount; index++) {
     const timeMs = timesMs[index];
     while (endIndex < frameCount && timesMs[endIndex] <= timeMs + maxOffsetMs) {
       const value = series[endIndex++];
@@ -46,8 +47,9 @@ export function computeRunningQuantile(
       const removalIndex = sortedValues.indexOf(value);
       sortedValues.copyWithin(removalIndex, removalIndex + 1, count--);
     }
-    return Number.isNaN(series[index]) ? NaN : readQuantile(sortedValues, count, fraction);
-  });
+    result[index] = Number.isNaN(series[index]) ? NaN : readQuantile(sortedValues, count, fraction);
+  }
+  return result;
 }
 
 export function computeRunningMedian(series: Series, timeline: Timeline, radiusMs: number): Series {
@@ -62,7 +64,8 @@ export function computeRunningMean(series: Series, { timesMs }: Timeline, radius
   let endIndex = 0;
   let sum = 0;
   let count = 0;
-  return createSeries(frameCount, (index) => {
+  const result = new Float32Array(frameCount);
+  for (let index = 0; index < frameCount; index++) {
     const timeMs = timesMs[index];
     while (endIndex < frameCount && timesMs[endIndex] <= timeMs + maxOffsetMs) {
       const value = series[endIndex++];
@@ -76,8 +79,9 @@ export function computeRunningMean(series: Series, { timesMs }: Timeline, radius
       sum -= value;
       count--;
     }
-    return Number.isNaN(series[index]) ? NaN : sum / count;
-  });
+    result[index] = Number.isNaN(series[index]) ? NaN : sum / count;
+  }
+  return result;
 }
 
 /** Linearly interpolates between values of one person that are at most `maxGapMs` apart. Not for scoring. */

@@ -2,8 +2,10 @@
 export function readQuantile(sortedValues: ArrayLike<number>, count: number, fraction: number): number {
   if (count === 0) return NaN;
   const rank = fraction * (count - 1);
-  const lowerValue = sortedValues[Math.floor(rank)];
-  return lowerValue + (sortedValues[Math.ceil(rank)] - lowerValue) * (rank % 1);
+  const lowerIndex = Math.floor(rank);
+  const lowerValue = sortedValues[lowerIndex];
+  if (rank === lowerIndex) return lowerValue;
+  return lowerValue + (sortedValues[lowerIndex + 1] - lowerValue) * (rank - lowerIndex);
 }
 
 /** Returns the quantile `fraction` (0 to 1) of the finite entries of `values`, or NaN without any. */
@@ -20,9 +22,13 @@ export function computeMedian(values: ArrayLike<number>): number {
   return computeQuantile(values, 0.5);
 }
 
-/** Unlike `Math.max`, ignores NaN entries. */
+/** Returns the largest finite entry of `values`, or NaN without any. */
 export function computeMaximum(values: ArrayLike<number>): number {
-  return computeQuantile(values, 1);
+  let maximum = -Infinity;
+  for (let index = 0; index < values.length; index++) {
+    if (values[index] > maximum && Number.isFinite(values[index])) maximum = values[index];
+  }
+  return Number.isFinite(maximum) ? maximum : NaN;
 }
 
 /** Returns the first item with the highest `getValue`, or null when every value is NaN. */

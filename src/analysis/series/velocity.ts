@@ -1,4 +1,4 @@
-import { createSeries, type Series } from './series';
+import type { Series } from './series';
 import type { Timeline } from './timeline';
 import { computeLengths, mapAxes, type VectorSeries } from './vectors';
 
@@ -33,22 +33,27 @@ export function computeRates(
     totalObservedMs[index + 1] = totalObservedMs[index] + isObserved[index] * intervalMs;
   }
 
+  const rates = new Float32Array(series.length).fill(NaN);
+  const firstTimeMs = timesMs[0];
+  const radiusMs = smoothingMs / 2;
+  const minObservedMs = MIN_OBSERVED_FRACTION * smoothingMs;
   let startIndex = 0;
   let endIndex = 0;
-  return createSeries(series.length, (index) => {
-    if (Number.isNaN(series[index])) return NaN;
-    const startMs = Math.max(timesMs[0], timesMs[index] - smoothingMs / 2);
-    const endMs = timesMs[index] + smoothingMs / 2;
+  for (let index = 0; index <= lastIndex; index++) {
+    if (Number.isNaN(series[index])) continue;
+    const startMs = Math.max(firstTimeMs, timesMs[index] - radiusMs);
+    const endMs = timesMs[index] + radiusMs;
     while (startIndex < lastIndex && timesMs[startIndex + 1] <= startMs) startIndex++;
     while (endIndex < lastIndex && timesMs[endIndex + 1] <= endMs) endIndex++;
     const startOffsetMs = isObserved[startIndex] * (startMs - timesMs[startIndex]);
     const endOffsetMs = isObserved[endIndex] * (endMs - timesMs[endIndex]);
     const observedMs = totalObservedMs[endIndex] + endOffsetMs - totalObservedMs[startIndex] - startOffsetMs;
-    if (observedMs < MIN_OBSERVED_FRACTION * smoothingMs) return NaN;
+    if (observedMs < minObservedMs) continue;
     const startChange = totalChange[startIndex] + changePerMs[startIndex] * startOffsetMs;
     const endChange = totalChange[endIndex] + changePerMs[endIndex] * endOffsetMs;
-    return (1000 * (endChange - startChange)) / observedMs;
-  });
+    rates[index] = (1000 * (endChange - startChange)) / observedMs;
+  }
+  return rates;
 }
 
 /** Returns the length of the mean velocity, in which jitter cancels; a mean of speeds would accumulate it. */
