@@ -5,14 +5,20 @@ import { listStoredData } from '@/test/support/stored-data';
 
 const { analyzeSamplesInStages } = analysis;
 
+/** The simulated duration of each stage, which is typical of a 5-minute clip. */
+const STAGE_DURATION_MS = 40;
+
 /** Queues a touch event as a macrotask in each grading stage. Returns the log of both, in execution order. */
 function queueTouchInEachStage(onTouch = () => {}) {
   const events: string[] = [];
+  let nowMs = 0;
+  jest.spyOn(performance, 'now').mockImplementation(() => nowMs);
   jest.spyOn(analysis, 'analyzeSamplesInStages').mockImplementation(function* (samples, options) {
     const stages = analyzeSamplesInStages(samples, options);
     let stage = stages.next();
     while (!stage.done) {
       events.push('stage');
+      nowMs += STAGE_DURATION_MS;
       setTimeout(() => {
         events.push('touch');
         onTouch();
