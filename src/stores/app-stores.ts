@@ -3,6 +3,7 @@ import type { Swing } from '@/src/analysis/types';
 import type { Services } from '@/src/services/services';
 import { createWorkflowContext } from '@/src/sessions/workflow-context';
 import { readSessionSamples } from '@/src/storage/sample-storage';
+import type { Session } from '@/src/storage/session-schema';
 
 import { createAnalysisStore, type AnalysisStore } from './analysis-store';
 import { createExportStore, type ExportStore } from './export-store';
@@ -28,8 +29,20 @@ export function createAppStores(services: Services): AppStores {
     analysis: createAnalysisStore(context, library, settings),
     library,
     settings,
-    samples: createOpenSessionStore((session) => readSessionSamples(services.fileStorage, session)),
+    samples: createOpenSessionStore(
+      (session) => readSessionSamples(services.fileStorage, session),
+      haveSameSamples,
+    ),
     swings: createOpenSessionStore((session) => context.repository.readSwings(session)),
     videoExport: createExportStore(context, library),
   };
+}
+
+/** Compares two revisions of one session. Excluding a swing changes no per-frame value. */
+function haveSameSamples(first: Session, second: Session): boolean {
+  return (
+    first.frameCount === second.frameCount &&
+    first.scoringVersion === second.scoringVersion &&
+    first.slowMotionFactor === second.slowMotionFactor
+  );
 }

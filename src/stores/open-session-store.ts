@@ -23,11 +23,17 @@ export type OpenSessionStore<Value> = StoreApi<OpenSessionState<Value>>;
 interface CacheEntry {
   referenceCount: number;
   revision: number | null;
+  /** The record from which the ready value was read. */
+  loadedSession?: Session;
 }
 
-/** Holds one kind of large value, such as swings or samples, for each session that is on screen. */
+/**
+ * Holds one kind of large value, such as swings or samples, for each session that is on screen. It reads each new
+ * revision, unless `haveSameValue` is true for the loaded and the new record.
+ */
 export function createOpenSessionStore<Value>(
   readValue: (session: Session) => Promise<Value>,
+  haveSameValue: (first: Session, second: Session) => boolean = () => false,
 ): OpenSessionStore<Value> {
   return createStore<OpenSessionState<Value>>((set, get) => {
     const entries = new Map<string, CacheEntry>();
@@ -41,7 +47,10 @@ export function createOpenSessionStore<Value>(
         (value): Resource<Value> => ({ status: 'ready', value }),
         (error: unknown): Resource<Value> => ({ status: 'failed', cause: getDataErrorCause(error) }),
       );
-      if (entries.get(session.id)?.revision === session.revision) setResource(session.id, resource);
+      const entry = entries.get(session.id);
+      if (entry?.revision !== session.revision) return;
+      entry.loadedSession = resource.status === 'ready' ? session : undefined;
+      setResource(session.id, resource);
     }
 
     function evictIfUnused(sessionId: string): void {
@@ -59,7 +68,8 @@ export function createOpenSessionStore<Value>(
         entry.referenceCount++;
         if (entry.revision !== session.revision) {
           entry.revision = session.revision;
-          void loadResource(session);
+          const isLoaded = entry.loadedSession && haveSameValue(entry.loadedSession, session);
+          if (!isLoaded) void loadResource(session);
         }
         return () => {
           entry.referenceCount--;

@@ -1,9 +1,9 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { getMetricPath, getSamplePath, getSwingsKey } from '@/src/storage/storage-layout';
 import type { FakeServices } from '@/test/fakes/fake-services';
 import { createDeviceWithSessions } from '@/test/support/device-sessions';
-import { renderApp } from '@/test/support/render-app';
+import { advanceTime, renderApp } from '@/test/support/render-app';
 import { selectTab } from '@/test/support/select-tab';
 
 /** Returns a function that lists the swings key or the file path of each later read. */
@@ -47,4 +47,18 @@ test("a session's tabs share one read of its swings, samples and metrics", async
     getSamplePath(id),
     getSwingsKey(id, revision),
   ]);
+});
+
+test('excluding a swing reuses the samples that are on screen', async () => {
+  const { services, sessions } = await createDeviceWithSessions();
+  const [{ id, revision }] = sessions;
+  await renderApp(services, `/session/${id}/charts`);
+  await selectTab('Strokes');
+  const listLargeReads = spyOnLargeReads(services);
+
+  fireEvent.press(screen.getByText('Not a swing'));
+  await advanceTime(100);
+
+  expect(listLargeReads()).toContain(getSwingsKey(id, revision + 1));
+  expect(listLargeReads()).not.toContain(getMetricPath(id, revision + 1));
 });

@@ -1,5 +1,5 @@
 import { LinearGradient, vec } from '@shopify/react-native-skia';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { Area, Line, Scatter, type ChartBounds, type PointsArray } from 'victory-native';
 
 import { applyOpacity } from '@/src/theme/colors';
@@ -17,8 +17,14 @@ interface SeriesLineProps extends ChartScales {
   bounds: ChartBounds;
 }
 
-/** The Skia nodes of one series: its area, line and dots. */
-export function SeriesLine({ model, series, bounds, xScale, yScale }: SeriesLineProps): ReactElement {
+/** The area, line and dots of one series. Memoized because `CartesianChart` re-renders on any context change. */
+export const SeriesLine = memo(function SeriesLine({
+  model,
+  series,
+  bounds,
+  xScale,
+  yScale,
+}: SeriesLineProps): ReactElement {
   const { xValues, lineWidth, lineOpacity = 1, dotRadius } = model;
   const { color, yValues } = series;
   const pixelCount = Math.floor(bounds.right - bounds.left);
@@ -58,4 +64,4 @@ export function SeriesLine({ model, series, bounds, xScale, yScale }: SeriesLine
       />
     </>
   );
-}
+});

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { DeferredTabContent } from '@/src/components/session/DeferredTabContent';
 import { SessionDataError } from '@/src/components/session/SessionDataError';
 import { LoadingState } from '@/src/components/ui/LoadingState';
 import { useSessionSamples, useSwings } from '@/src/hooks/use-session-data';
@@ -26,5 +27,9 @@ export function SessionCharts({ session }: { session: Session }): ReactElement {
   if (samples.status !== 'ready' || swings.status !== 'ready') {
     return <LoadingState message="Drawing your charts…" />;
   }
-  return <MetricChartList session={session} samples={samples.value} swings={swings.value} />;
+  return (
+    <DeferredTabContent>
+      <MetricChartList session={session} samples={samples.value} swings={swings.value} />
+    </DeferredTabContent>
+  );
 }
