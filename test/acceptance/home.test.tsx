@@ -1,7 +1,9 @@
 import { fireEvent, screen, within } from 'expo-router/testing-library';
 
+import { colors } from '@/src/theme/colors';
 import { createFakeServices, type FakeServices } from '@/test/fakes/fake-services';
 import { createSwing, createUngradedSwing } from '@/test/fixtures/swings';
+import { countDots, layoutChart } from '@/test/support/chart-queries';
 import { pressButton, renderApp } from '@/test/support/render-app';
 import { storeDailySessions } from '@/test/support/store-daily-sessions';
 import { storeSession } from '@/test/support/store-session';
@@ -30,6 +32,15 @@ describe('acceptance check 10: trend', () => {
     expect(
       screen.getByLabelText(/oldest first: 71 on 2 Jan 2027, 80 on 5 Jan 2027, 64 on 9 Jan 2027$/),
     ).toBeOnTheScreen();
+  });
+
+  test('draws one dot for each of three sessions', async () => {
+    await storeDailySessions(services, [71, 80, 64]);
+    await renderApp(services);
+
+    layoutChart('trend-chart');
+
+    expect(countDots('trend-chart', colors.trend)).toBe(3);
   });
 
   test('omits a session without a graded swing', async () => {

@@ -147,7 +147,7 @@ describe('data in a newer format asks for an app update', () => {
     expect(screen.queryByRole('button', { name: 'Analyse again' })).toBeNull();
   });
 
-  test('on Resume, instead of offering Retry or Discard', async () => {
+  test('on Resume, with Close as the only action', async () => {
     patchRecord(services, session.id, { status: 'analyzing', revision: 0 });
     await services.keyValueStorage.setItem(getSessionKey('corrections', session.id), NEWER_FORMAT_JSON);
     await renderApp(services);
@@ -155,7 +155,7 @@ describe('data in a newer format asks for an app update', () => {
     await pressButton('Resume');
 
     expect(screen.getByTestId('analysis-failed')).toHaveTextContent(/Update the app/);
-    expect(screen.queryByRole('button', { name: /Retry|Discard/ })).toBeNull();
+    expect(screen.getByRole('button')).toHaveAccessibleName('Close');
   });
 
   test('when a setting changes', async () => {

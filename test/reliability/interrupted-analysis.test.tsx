@@ -116,12 +116,13 @@ describe('a video that ends before its stated duration', () => {
   });
 });
 
-describe('Discard of a session that was graded before', () => {
+describe('Discard on Home of a session whose re-analysis failed', () => {
   beforeEach(async () => {
     // The session has no video file, so Resume fails.
     await storeSession(services, [], { status: 'analyzing', source: 'imported', revision: 1 });
     await relaunchApp(services);
     await pressButton('Resume');
+    await pressButton('Close');
   });
 
   test('keeps the session when the player declines', async () => {
@@ -130,7 +131,7 @@ describe('Discard of a session that was graded before', () => {
 
     await pressButton('Discard');
 
-    expect(services.systemDialogs.confirmations).toMatchObject([{ title: 'Discard this session?' }]);
+    expect(services.systemDialogs.confirmations).toMatchObject([{ title: 'Delete “Session 1”?' }]);
     expect(listStoredData(services)).toEqual(storedData);
   });
 
