@@ -39,9 +39,7 @@ export function* analyzeSamplesInStages(
   const timeline = readTimeline(samples, slowMotionFactor);
   yield;
 
-  const joints = readJointSeries(samples);
-  yield;
-
+  const joints = yield* readJointSeries(samples);
   const swappedJointMask = yield* repairSwappedJoints(joints, timeline);
   const body = yield* buildBodySeries(joints, timeline);
   const metrics = yield* computeFrameMetrics(body);

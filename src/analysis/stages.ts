@@ -26,7 +26,7 @@ export function* mapInStages<Item, Value>(
 /** Like `createRecord`, with one stage per key. */
 export function* createRecordInStages<Key extends string, Value>(
   keys: readonly Key[],
-  getValue: (key: Key) => Value,
+  getValue: (key: Key, index: number) => Value,
 ): Stages<Record<Key, Value>> {
   const values = yield* mapInStages(keys, getValue);
   return createRecord(keys, (_, index) => values[index]);

@@ -161,9 +161,10 @@ function replaceSession(sessions: readonly Session[], replacement: Session): Ses
 
 /** ISO timestamps in UTC sort as plain strings. The id makes the order total. */
 function sortNewestFirst(sessions: readonly Session[]): Session[] {
-  return [...sessions].sort((first, second) =>
-    first.createdAt + first.id < second.createdAt + second.id ? 1 : -1,
-  );
+  return [...sessions].sort((first, second) => {
+    if (first.createdAt === second.createdAt) return first.id < second.id ? 1 : -1;
+    return first.createdAt < second.createdAt ? 1 : -1;
+  });
 }
 
 function excludeId<Item extends { id: string }>(items: readonly Item[], id: string): Item[] {

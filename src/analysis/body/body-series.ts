@@ -61,7 +61,7 @@ export function* buildBodySeries(joints: JointSeries, timeline: Timeline): Stage
   const hipVector = mapAxes(subtractVectors(joints.rightHip, joints.leftHip), smoothAxis);
   yield;
 
-  const splitTimeline = splitTracksAtSceneCuts(joints, timeline, localTorsoLength);
+  const splitTimeline = yield* splitTracksAtSceneCuts(joints, timeline, localTorsoLength);
   yield;
 
   return {

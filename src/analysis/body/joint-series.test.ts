@@ -1,3 +1,4 @@
+import { runStages } from '@/src/analysis/stages';
 import { createFigureSamples } from '@/test/fixtures/stick-figure';
 import { readJointSeries } from './joint-series';
 
@@ -6,7 +7,7 @@ test.each([
   ['drops a joint with confidence below 0.3', [540, 500, 0.29], NaN],
   ['drops a confident joint outside the frame', [1001, 500, 0.99], NaN],
 ])('%s', (_, rightWrist, expectedX) => {
-  const joints = readJointSeries(createFigureSamples(() => ({ rightWrist })));
+  const joints = runStages(readJointSeries(createFigureSamples(() => ({ rightWrist }))));
 
   expect(joints.rightWrist.x[0]).toBe(expectedX);
 });

@@ -1,14 +1,14 @@
 import { getJointOffset, VALUES_PER_FRAME, type JointSamples } from '@/src/analysis/joint-samples';
 import { isJointPresent, JOINT_NAMES, type JointName } from '@/src/analysis/joints';
-import { createRecord } from '@/src/analysis/records';
 import { computeMidpoints, subtractVectors, type VectorSeries } from '@/src/analysis/series/vectors';
+import { createRecordInStages, type Stages } from '@/src/analysis/stages';
 
 /** The pixel position of every joint in every frame. */
 export type JointSeries = Record<JointName, VectorSeries>;
 
 /** Unpacks `samples`. A joint that has low confidence or lies outside the frame becomes NaN. */
-export function readJointSeries({ values, frameCount, frameSize }: JointSamples): JointSeries {
-  return createRecord(JOINT_NAMES, (_, jointIndex) => {
+export function readJointSeries({ values, frameCount, frameSize }: JointSamples): Stages<JointSeries> {
+  return createRecordInStages(JOINT_NAMES, (_, jointIndex) => {
     const x = new Float32Array(frameCount).fill(NaN);
     const y = new Float32Array(frameCount).fill(NaN);
     const firstOffset = getJointOffset(0, jointIndex);

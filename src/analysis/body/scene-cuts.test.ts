@@ -10,7 +10,7 @@ import { readJointSeries } from './joint-series';
 function findCutTimes(track) {
   const samples = trackPlayer(track);
   const { timesMs, trackIds } = runStages(
-    buildBodySeries(readJointSeries(samples), readTimeline(samples, 1)),
+    buildBodySeries(runStages(readJointSeries(samples)), readTimeline(samples, 1)),
   ).timeline;
   return [...timesMs].filter((_, index) => trackIds[index] > trackIds[index - 1]);
 }

@@ -1,6 +1,7 @@
 import type { Series } from '@/src/analysis/series/series';
 import { readQuantile } from '@/src/analysis/series/statistics';
 import { findFrameRange, type Timeline, type TimeWindow } from '@/src/analysis/series/timeline';
+import type { Stages } from '@/src/analysis/stages';
 import { ARMS } from '@/src/analysis/types';
 import { computeDistance, type JointSeries } from './joint-series';
 
@@ -13,6 +14,7 @@ const MIN_CUT_STEP_TORSO = 0.25;
 const MIN_CUT_SPEED_RATIO = 2.5;
 /** Spans several frames, because a video with repeated frames alternates between no motion and double motion. */
 const ADJACENT_WINDOW: TimeWindow = { startMs: -100, endMs: 100 };
+const FRAMES_PER_STAGE = 3000;
 
 /** The motion of the median limb joint since the previous frame that has one, or 0 where it is unknown. */
 interface BodyMotion {
@@ -20,7 +22,11 @@ interface BodyMotion {
   speedsTorsoPerMs: Series;
 }
 
-function computeBodyMotion(joints: JointSeries, { timesMs }: Timeline, torsoLength: Series): BodyMotion {
+function* computeBodyMotion(
+  joints: JointSeries,
+  { timesMs }: Timeline,
+  torsoLength: Series,
+): Stages<BodyMotion> {
   const limbJoints = LIMB_JOINT_NAMES.map((name) => joints[name]);
   const stepsTorso = new Float32Array(timesMs.length);
   const speedsTorsoPerMs = new Float32Array(timesMs.length);
@@ -29,6 +35,7 @@ function computeBodyMotion(joints: JointSeries, { timesMs }: Timeline, torsoLeng
   let previousIndex = -1;
   let lastTorsoLength = NaN;
   for (let index = 0; index < timesMs.length; index++) {
+    if (index % FRAMES_PER_STAGE === 0) yield;
     if (limbJoints.every(({ x }) => Number.isNaN(x[index]))) continue;
     lastTorsoLength = torsoLength[index] || lastTorsoLength;
     if (previousIndex >= 0) {
@@ -63,12 +70,12 @@ function isSceneCut(
  * Returns `timeline` with a new track wherever most joints jump at once: at a scene cut, or where the detector
  * replaces a wrong pose. The tracker misses these when the boxes overlap.
  */
-export function splitTracksAtSceneCuts(
+export function* splitTracksAtSceneCuts(
   joints: JointSeries,
   timeline: Timeline,
   torsoLength: Series,
-): Timeline {
-  const motion = computeBodyMotion(joints, timeline, torsoLength);
+): Stages<Timeline> {
+  const motion = yield* computeBodyMotion(joints, timeline, torsoLength);
   let cutCount = 0;
   const trackIds = timeline.trackIds.map((trackId, index) => {
     if (isSceneCut(motion, timeline, index)) cutCount++;

@@ -19,7 +19,7 @@ function createArmPose(offsetPx) {
 
 function repairArms(getOffsetPx) {
   const samples = createFigureSamples((timeMs) => createArmPose(getOffsetPx(timeMs)));
-  const joints = readJointSeries(samples);
+  const joints = runStages(readJointSeries(samples));
   return { joints, mask: runStages(repairSwappedJoints(joints, readTimeline(samples, 1))) };
 }
 

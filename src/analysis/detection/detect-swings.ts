@@ -28,7 +28,7 @@ export function* detectSwings(
   handedHint: HandedHint,
 ): Stages<DetectedSwing[]> {
   const movements = yield* mergeCandidates(findSpeedPeaks(body, motion), body, motion);
-  const uniformSpeedMovements = removeRampMovements(movements, motion, body.timeline);
+  const uniformSpeedMovements = yield* removeRampMovements(movements, motion, body.timeline);
   const strokes = yield* mapInStages(removeIncidentalMovements(uniformSpeedMovements), (stroke) => ({
     ...stroke,
     ...collectArmEvidence(stroke, body, motion),

@@ -1,8 +1,8 @@
-import { createRecord } from '@/src/analysis/records';
 import { findMaximum, type FrameRange } from '@/src/analysis/series/series';
 import { computeMaximum } from '@/src/analysis/series/statistics';
 import { findFrameRange, type Timeline, type TimeWindow } from '@/src/analysis/series/timeline';
 import { computeSpeeds } from '@/src/analysis/series/velocity';
+import { createRecordInStages, type Stages } from '@/src/analysis/stages';
 import { ARMS } from '@/src/analysis/types';
 import type { Stroke } from './merge-candidates';
 import type { WristMotion } from './wrist-motion';
@@ -29,12 +29,18 @@ export function findSlowedRange(timeline: Timeline): FrameRange {
  * `slowMotionFactor` also multiplies the speeds in a video's real-time ends, which would give a stroke there a
  * wrong score. Removes each movement that is too fast to have been slowed.
  */
-export function removeRampMovements(movements: Stroke[], motion: WristMotion, timeline: Timeline): Stroke[] {
+export function* removeRampMovements(
+  movements: Stroke[],
+  motion: WristMotion,
+  timeline: Timeline,
+): Stages<Stroke[]> {
   if (timeline.slowMotionFactor === 1) return movements;
   const { startIndex, endIndex } = findSlowedRange(timeline);
   const isSlowed = ({ peakIndex }: Stroke): boolean => peakIndex >= startIndex && peakIndex < endIndex;
   const smoothingMs = SMOOTHING_VIDEO_MS / timeline.slowMotionFactor;
-  const speeds = createRecord(ARMS, (arm) => computeSpeeds(motion[arm].position, timeline, smoothingMs));
+  const speeds = yield* createRecordInStages(ARMS, (arm) =>
+    computeSpeeds(motion[arm].position, timeline, smoothingMs),
+  );
   const getSpeed = ({ fasterArm, peakIndex }: Stroke): number =>
     findMaximum(speeds[fasterArm], findFrameRange(timeline, peakIndex, PEAK_WINDOW)).value;
   const topSlowedSpeed = computeMaximum(movements.filter(isSlowed).map(getSpeed));
