@@ -23,8 +23,9 @@ export interface AnalysisState {
   analyzeTruncatedVideo(session: Session): void;
   /** Cancel and Discard: returns to idle at once, then deletes the job's session unless it was graded before. */
   cancelAnalysis(): Promise<void>;
-  /** Stops the job and returns to idle. Its session stays stored and resumable. */
-  interruptAnalysis(): void;
+  /** Stops the job, whose session stays resumable. Until `enableAnalysis`, a recording is only stored. */
+  disableAnalysis(): void;
+  enableAnalysis(): void;
   /** Returns to idle after a job has ended, and deletes nothing. */
   dismissJob(): void;
 }
@@ -46,9 +47,12 @@ export function createAnalysisStore(
     /** A cancelled session stays in the library until its task has ended, and must not be resumed meanwhile. */
     const cancelledSessionIds = new Set<string>();
     let currentTask: Task | null = null;
+    let isAnalysisEnabled = true;
 
     function startTask(runTask: (signal: AbortSignal) => Promise<Session | null>): void {
       const controller = new AbortController();
+      // An aborted task still stores its video, and estimates no frame.
+      if (!isAnalysisEnabled) controller.abort();
       currentTask = { controller, completion: runTask(controller.signal) };
     }
 
@@ -118,9 +122,14 @@ export function createAnalysisStore(
         }
       },
 
-      interruptAnalysis() {
+      disableAnalysis() {
+        isAnalysisEnabled = false;
         set({ job: { status: 'idle' } });
         void abortTask();
+      },
+
+      enableAnalysis() {
+        isAnalysisEnabled = true;
       },
 
       dismissJob() {

@@ -17,7 +17,8 @@ export function useCameraPermission(): CameraPermission | null {
   useEffect(() => {
     if (!isDenied) return;
     return appLifecycle.subscribe((state) => {
-      if (state === 'active') void camera.getPermission().then(setPermission);
+      // After a failed read, the previous denial stays in effect.
+      if (state === 'active') camera.getPermission().then(setPermission, () => {});
     });
   }, [appLifecycle, camera, isDenied]);
 

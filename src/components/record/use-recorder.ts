@@ -28,10 +28,15 @@ export function useRecorder(): RecorderState {
     if (status === 'discarded') navigateBack();
   }, [status]);
 
+  // Both calls reject when Android has destroyed the activity, which leaves no window to rotate.
   useEffect(() => {
-    if (status === 'idle') void screenOrientation.allowRotation();
+    if (status === 'idle') screenOrientation.allowRotation().catch(() => {});
   }, [screenOrientation, status]);
-  useEffect(() => () => void screenOrientation.lockPortrait(), [screenOrientation]);
+  useEffect(() => {
+    return () => {
+      screenOrientation.lockPortrait().catch(() => {});
+    };
+  }, [screenOrientation]);
 
   // Stopping at `inactive` lets iOS finish the file before it suspends the app.
   useEffect(() => {

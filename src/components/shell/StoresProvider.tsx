@@ -16,8 +16,10 @@ export function StoresProvider({ children }: StoresProviderProps): ReactElement 
   useEffect(() => {
     void stores.settings.getState().loadSettings();
     void stores.library.getState().loadLibrary();
+    const { enableAnalysis, disableAnalysis } = stores.analysis.getState();
+    enableAnalysis();
     // Android can recreate the activity in a running process. The next stores must not share a session with this job.
-    return stores.analysis.getState().interruptAnalysis;
+    return disableAnalysis;
   }, [stores]);
 
   return <StoresContext value={stores}>{children}</StoresContext>;
