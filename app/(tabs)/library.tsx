@@ -4,7 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { LibraryList } from '@/src/components/library/LibraryList';
 import { LibraryBoundary } from '@/src/components/shell/LibraryBoundary';
 import { EDGES_WITHOUT_BOTTOM, Screen } from '@/src/components/ui/Screen';
-import { formatSessionCount } from '@/src/format/sessions';
+import { formatCount } from '@/src/format/numbers';
 import { useLibraryStore } from '@/src/hooks/use-stores';
 import { spacing } from '@/src/theme/layout';
 import { MAX_COMPACT_FONT_SCALE, textStyles } from '@/src/theme/typography';
@@ -17,7 +17,7 @@ export default function LibraryScreen(): ReactElement {
         <Text role="heading" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={textStyles.tabTitle}>
           Library
         </Text>
-        {sessionCount > 0 && <Text style={textStyles.label}>{formatSessionCount(sessionCount)}</Text>}
+        {sessionCount > 0 && <Text style={textStyles.label}>{formatCount(sessionCount, 'session')}</Text>}
       </View>
       <LibraryBoundary>
         <LibraryList />

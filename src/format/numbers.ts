@@ -14,6 +14,16 @@ export function formatScore(score: number | null): string {
   return formatNumber(getDisplayedScore(score), 0);
 }
 
+/** Formats a value from 0 to 1 as a percentage. */
+export function formatPercentage(fraction: number): string {
+  return formatNumber(fraction * 100, 0, '%');
+}
+
+/** Returns `1 swing` or `2 swings`. `noun` is singular and has a regular plural. */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
 export function formatDegrees(degrees: number | null): string {
   return formatNumber(degrees, 0, '°');
 }

@@ -5,6 +5,7 @@ import { VIDEO_SPEED_NEEDED_LABEL } from './video-speed';
 
 type SessionCounts = SessionSummary & { excludedSwingCount: number };
 
+export const NO_SWINGS_FOUND_LABEL = 'No swings found';
 export const ALL_SWINGS_EXCLUDED_LABEL = 'No swings counted';
 
 export function areAllSwingsExcluded({ swingCount, excludedSwingCount }: SessionCounts): boolean {
@@ -15,5 +16,5 @@ export function areAllSwingsExcluded({ swingCount, excludedSwingCount }: Session
 export function formatSessionResult(summary: SessionCounts): string {
   if (summary.slowMotionSuspected) return VIDEO_SPEED_NEEDED_LABEL;
   if (areAllSwingsExcluded(summary)) return ALL_SWINGS_EXCLUDED_LABEL;
-  return summary.swingCount === 0 ? 'No swings found' : formatGradedCount(summary);
+  return summary.swingCount === 0 ? NO_SWINGS_FOUND_LABEL : formatGradedCount(summary);
 }

@@ -2,15 +2,15 @@ import { COMPONENT_INPUTS, type CurveInput } from '@/src/analysis/scoring/curves
 import type { ComponentName, Swing } from '@/src/analysis/types';
 
 import { KEY_NUMBER_LABELS } from './key-numbers';
-import { formatDegrees, formatNumber } from './numbers';
-import { formatComponentCurves, formatFraction } from './scoring-curves';
+import { formatDegrees, formatNumber, formatPercentage } from './numbers';
+import { formatComponentCurves } from './scoring-curves';
 import { COMPONENT_LABELS, listScoredComponents } from './swings';
 
 const MEASUREMENT_FORMATS: Record<CurveInput, { label: string; formatValue: (value: number) => string }> = {
   turnDeg: { label: COMPONENT_LABELS.turn, formatValue: formatDegrees },
   minKneeDeg: { label: KEY_NUMBER_LABELS.minKneeDeg, formatValue: formatDegrees },
   kneeExtensionDeg: { label: 'Leg push', formatValue: formatDegrees },
-  trunkShare: { label: COMPONENT_LABELS.bodyLed, formatValue: formatFraction },
+  trunkShare: { label: COMPONENT_LABELS.bodyLed, formatValue: formatPercentage },
   peakSpeedTorsoPerSec: { label: COMPONENT_LABELS.handSpeed, formatValue: (value) => formatNumber(value, 1) },
   trophyTiltDeg: { label: COMPONENT_LABELS.trophyTilt, formatValue: formatDegrees },
   reachTorso: { label: COMPONENT_LABELS.reach, formatValue: (value) => formatNumber(value, 2) },

@@ -11,6 +11,7 @@ import {
   type SwingType,
 } from '@/src/analysis/types';
 
+import { formatCount } from './numbers';
 import { formatTimestamp } from './time';
 
 export const COMPONENT_LABELS: Record<ComponentName, string> = {
@@ -22,7 +23,7 @@ export const COMPONENT_LABELS: Record<ComponentName, string> = {
   reach: 'Reach',
 };
 
-export const ARM_LABELS: Record<Arm, string> = { left: 'Left arm', right: 'Right arm' };
+const ARM_LABELS: Record<Arm, string> = { left: 'Left arm', right: 'Right arm' };
 
 export const SWING_TYPE_LABELS: Record<SwingType, string> = { groundstroke: 'Groundstroke', serve: 'Serve' };
 
@@ -69,7 +70,7 @@ export function formatGradedCount({
   gradedSwingCount,
   swingCount,
 }: Pick<SessionSummary, 'gradedSwingCount' | 'swingCount'>): string {
-  return `${gradedSwingCount} of ${swingCount} ${swingCount === 1 ? 'swing' : 'swings'} graded`;
+  return `${gradedSwingCount} of ${formatCount(swingCount, 'swing')} graded`;
 }
 
 /** Returns the sentence that explains why a swing is ungraded. */

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useRef } from 'react';
 
-import { NEWER_VERSION_MESSAGE } from '@/src/format/sessions';
+import { NEWER_VERSION_MESSAGE, RETRY_MESSAGE } from '@/src/format/error-messages';
 import { useServices } from '@/src/services/services-context';
 import { getFailureCause } from '@/src/sessions/failure-cause';
 import { VideoNotFoundError } from '@/src/storage/storage-errors';
@@ -52,6 +52,6 @@ function describeFailure(error: unknown): string {
     case 'video-track-missing':
       return "The file is damaged or was cut off, so it won't play.";
     default:
-      return 'Try again, and restart CourtCoil if it keeps happening.';
+      return RETRY_MESSAGE;
   }
 }

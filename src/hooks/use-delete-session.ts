@@ -1,3 +1,4 @@
+import { RETRY_MESSAGE } from '@/src/format/error-messages';
 import { useServices } from '@/src/services/services-context';
 import type { DialogText } from '@/src/services/system-dialogs';
 import type { Session, SessionSource } from '@/src/storage/session-schema';
@@ -38,7 +39,7 @@ export function useConfirmedDeletion(): (sessionId: string, confirmation: Dialog
     } catch {
       systemDialogs.showMessage({
         title: "Couldn't delete this session",
-        message: 'Try again, and restart CourtCoil if it keeps happening.',
+        message: RETRY_MESSAGE,
       });
       return false;
     }

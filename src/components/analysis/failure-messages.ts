@@ -1,5 +1,5 @@
 import type { IconName } from '@/src/components/ui/icon-name';
-import { NEWER_VERSION_MESSAGE } from '@/src/format/sessions';
+import { NEWER_VERSION_MESSAGE, RETRY_MESSAGE } from '@/src/format/error-messages';
 import type { FailureCause } from '@/src/sessions/failure-cause';
 
 interface FailureMessage {
@@ -11,7 +11,7 @@ interface FailureMessage {
 const GENERIC_MESSAGE: FailureMessage = {
   icon: 'alert-circle',
   title: "Couldn't analyse this video",
-  message: 'Something unexpected stopped us. Try again, and restart CourtCoil if it keeps happening.',
+  message: `Something unexpected stopped us. ${RETRY_MESSAGE}`,
 };
 
 export const FAILURE_MESSAGES: Record<FailureCause, FailureMessage> = {

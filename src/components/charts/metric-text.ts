@@ -1,5 +1,6 @@
 import type { MetricName } from '@/src/analysis/types';
 import { formatMetric, METRIC_LABELS } from '@/src/format/metrics';
+import { formatCount } from '@/src/format/numbers';
 
 import type { MetricLine } from './metric-charts';
 import type { SeriesStatistics } from './series-statistics';
@@ -32,8 +33,4 @@ export function describeMetricChart(
     .filter(({ minimum, gapCount }) => minimum !== null && gapCount > 0)
     .map(({ name, gapCount }) => `${METRIC_LABELS[name]} has ${formatCount(gapCount, 'gap')} in tracking.`);
   return [`${title} over time, with ${formatCount(swingCount, 'swing')} marked.`, ...gapSentences].join(' ');
-}
-
-function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }

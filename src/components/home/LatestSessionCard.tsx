@@ -7,7 +7,7 @@ import { KeyNumberStrip } from '@/src/components/score/KeyNumberStrip';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { Panel } from '@/src/components/ui/Panel';
 import { TouchTarget } from '@/src/components/ui/TouchTarget';
-import { formatDateAndTime } from '@/src/format/sessions';
+import { formatDateAndTime } from '@/src/format/time';
 import type { Session } from '@/src/storage/session-schema';
 import { colors } from '@/src/theme/colors';
 import { spacing } from '@/src/theme/layout';

@@ -4,7 +4,11 @@ import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { findLowestComponent } from '@/src/analysis/coaching';
 import type { ComponentName } from '@/src/analysis/types';
 import { describeScore, formatScore } from '@/src/format/numbers';
-import { ALL_SWINGS_EXCLUDED_LABEL, areAllSwingsExcluded } from '@/src/format/session-result';
+import {
+  ALL_SWINGS_EXCLUDED_LABEL,
+  areAllSwingsExcluded,
+  NO_SWINGS_FOUND_LABEL,
+} from '@/src/format/session-result';
 import { COMPONENT_LABELS } from '@/src/format/swings';
 import { VIDEO_SPEED_NEEDED_LABEL } from '@/src/format/video-speed';
 import type { Session } from '@/src/storage/session-schema';
@@ -66,7 +70,7 @@ function explainMissingScore(session: Session): {
     return { title: ALL_SWINGS_EXCLUDED_LABEL, advice: 'You marked them all as “Not a swing”.' };
   }
   return {
-    title: session.swingCount === 0 ? 'No swings found' : 'Not enough clear tracking',
+    title: session.swingCount === 0 ? NO_SWINGS_FOUND_LABEL : 'Not enough clear tracking',
     advice: 'Film from the side with your whole body in frame.',
   };
 }

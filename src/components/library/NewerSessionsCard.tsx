@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { RecoveryCard } from '@/src/components/session/RecoveryCard';
-import { formatSessionCount } from '@/src/format/sessions';
+import { formatCount } from '@/src/format/numbers';
 import { useLibraryStore } from '@/src/hooks/use-stores';
 
 /** One card for all sessions in a newer format, or nothing when there is none. */
@@ -14,7 +14,7 @@ export function NewerSessionsCard(): ReactElement | null {
   return (
     <RecoveryCard
       icon="arrow-up-circle"
-      title={`Couldn't open ${formatSessionCount(newerSessionCount)}`}
+      title={`Couldn't open ${formatCount(newerSessionCount, 'session')}`}
       message="Saved by a newer version of CourtCoil. Update the app to see everything."
       testID="newer-sessions-card"
     />

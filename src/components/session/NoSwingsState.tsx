@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { CaptureActions } from '@/src/components/capture/CaptureActions';
 import { EmptyState } from '@/src/components/ui/EmptyState';
+import { NO_SWINGS_FOUND_LABEL } from '@/src/format/session-result';
 
 import { useOpenVideoSpeedSheet } from './video-speed-context';
 import { VideoSpeedCard } from './VideoSpeedCard';
@@ -12,7 +13,7 @@ export function NoSwingsState(): ReactElement {
   return (
     <EmptyState
       icon="tennisball"
-      title="No swings found"
+      title={NO_SWINGS_FOUND_LABEL}
       message="If this clip is slow motion, check its speed. Otherwise, film a few full groundstrokes from the side, with your whole body in frame."
       testID="no-swings"
     >

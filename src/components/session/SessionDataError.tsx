@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ActionButton } from '@/src/components/ui/ActionButton';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import type { IconName } from '@/src/components/ui/icon-name';
-import { NEWER_VERSION_MESSAGE } from '@/src/format/sessions';
+import { NEWER_VERSION_MESSAGE } from '@/src/format/error-messages';
 import { useAnalyzeAgain } from '@/src/hooks/use-analyze-again';
 import type { DataErrorCause } from '@/src/storage/storage-errors';
 

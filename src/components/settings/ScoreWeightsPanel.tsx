@@ -4,7 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { COMPONENT_WEIGHTS } from '@/src/analysis/scoring/curves';
 import { COMPONENT_NAMES, type SwingType } from '@/src/analysis/types';
 import { Panel } from '@/src/components/ui/Panel';
-import { formatFraction } from '@/src/format/scoring-curves';
+import { formatPercentage } from '@/src/format/numbers';
 import { COMPONENT_LABELS, SWING_TYPE_LABELS } from '@/src/format/swings';
 import { radii, spacing } from '@/src/theme/layout';
 import { componentColors } from '@/src/theme/score-colors';
@@ -35,7 +35,7 @@ export function ScoreWeightsPanel({ swingType }: { swingType: SwingType }): Reac
         <View key={name} accessible style={styles.row}>
           <View style={[styles.swatch, { backgroundColor: componentColors[name] }]} />
           <Text style={styles.label}>{COMPONENT_LABELS[name]}</Text>
-          <Text style={textStyles.bodyStrong}>{formatFraction(weight)}</Text>
+          <Text style={textStyles.bodyStrong}>{formatPercentage(weight)}</Text>
         </View>
       ))}
     </Panel>

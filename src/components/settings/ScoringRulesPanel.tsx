@@ -4,7 +4,7 @@ import { FOCUS_THRESHOLD, STRENGTH_THRESHOLD } from '@/src/analysis/coaching';
 import { MIN_TRACKED_FRACTION } from '@/src/analysis/scoring/grade-swing';
 import { IconRow } from '@/src/components/ui/IconRow';
 import { Panel } from '@/src/components/ui/Panel';
-import { formatFraction } from '@/src/format/scoring-curves';
+import { formatPercentage } from '@/src/format/numbers';
 import { colors } from '@/src/theme/colors';
 
 const SCORING_RULES = [
@@ -21,7 +21,7 @@ const SCORING_RULES = [
   {
     icon: 'eye',
     title: 'We grade only what we can see',
-    description: `Your body must be tracked for ${formatFraction(MIN_TRACKED_FRACTION)} of a swing. We don't see the ball, the racket or the court.`,
+    description: `Your body must be tracked for ${formatPercentage(MIN_TRACKED_FRACTION)} of a swing. We don't see the ball, the racket or the court.`,
   },
 ] as const;
 

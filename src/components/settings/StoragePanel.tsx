@@ -4,8 +4,7 @@ import { Text } from 'react-native';
 import { IconRow } from '@/src/components/ui/IconRow';
 import { Panel } from '@/src/components/ui/Panel';
 import { formatByteCount } from '@/src/format/byte-count';
-import { MISSING_VALUE } from '@/src/format/numbers';
-import { formatSessionCount } from '@/src/format/sessions';
+import { formatCount, MISSING_VALUE } from '@/src/format/numbers';
 import { useLibraryStore } from '@/src/hooks/use-stores';
 import { useServices } from '@/src/services/services-context';
 import { SESSIONS_DIRECTORY } from '@/src/storage/storage-layout';
@@ -37,7 +36,7 @@ export function StoragePanel(): ReactElement {
       <IconRow
         icon="pie-chart"
         color={colors.trend}
-        title={formatSessionCount(sessionCount)}
+        title={formatCount(sessionCount, 'session')}
         description={DESCRIPTIONS[usage.status]}
       >
         <Text style={textStyles.numberSmall}>

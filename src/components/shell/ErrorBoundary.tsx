@@ -4,6 +4,7 @@ import { ActionButton } from '@/src/components/ui/ActionButton';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { navigateBack } from '@/src/components/ui/navigate-back';
 import { Screen } from '@/src/components/ui/Screen';
+import { RETRY_MESSAGE } from '@/src/format/error-messages';
 
 /**
  * Replaces `children` after a render error. It belongs below `StoresProvider`: a boundary exported from the root
@@ -26,7 +27,7 @@ export class ErrorBoundary extends Component<
         <EmptyState
           icon="alert-circle"
           title="Something went wrong"
-          message="Your videos and scores are safe. Try again, and restart CourtCoil if it keeps happening."
+          message={`Your videos and scores are safe. ${RETRY_MESSAGE}`}
         >
           <ActionButton label="Try again" icon="refresh" onPress={() => this.setState({ hasError: false })} />
           {this.props.canGoBack && <ActionButton label="Go back" variant="neutral" onPress={navigateBack} />}

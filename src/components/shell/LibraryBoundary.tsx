@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/src/components/ui/ActionButton';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { LoadingState } from '@/src/components/ui/LoadingState';
+import { RETRY_MESSAGE } from '@/src/format/error-messages';
 import { useLibraryStore } from '@/src/hooks/use-stores';
 
 import { useFloatingControlsPadding } from './floating-controls';
@@ -21,11 +22,7 @@ export function LibraryBoundary({ children }: { children: ReactNode }): ReactNod
       {status === 'loading' ? (
         <LoadingState message="Opening your sessions…" />
       ) : (
-        <EmptyState
-          icon="alert-circle"
-          title="Couldn't open your sessions"
-          message="Try again, and restart CourtCoil if it keeps happening."
-        >
+        <EmptyState icon="alert-circle" title="Couldn't open your sessions" message={RETRY_MESSAGE}>
           <ActionButton label="Try again" icon="refresh" onPress={loadLibrary} />
         </EmptyState>
       )}

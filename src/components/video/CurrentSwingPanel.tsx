@@ -6,7 +6,7 @@ import type { Swing } from '@/src/analysis/types';
 import { ScoreRing } from '@/src/components/score/ScoreRing';
 import { IconBadge } from '@/src/components/ui/IconBadge';
 import { Panel } from '@/src/components/ui/Panel';
-import { ALL_SWINGS_EXCLUDED_LABEL } from '@/src/format/session-result';
+import { ALL_SWINGS_EXCLUDED_LABEL, NO_SWINGS_FOUND_LABEL } from '@/src/format/session-result';
 import { formatSwingDetails, formatSwingTitle } from '@/src/format/swings';
 import { findSwingAtTime } from '@/src/overlay/timeline';
 import { colors } from '@/src/theme/colors';
@@ -54,7 +54,7 @@ export function CurrentSwingPanel({
 }
 
 function getLabels(swing: Swing | null, swingCount: number): { title: string; details: string } {
-  if (swingCount === 0) return { title: 'No swings found', details: 'Film full strokes from the side.' };
+  if (swingCount === 0) return { title: NO_SWINGS_FOUND_LABEL, details: 'Film full strokes from the side.' };
   if (!swing) return { title: 'No swing here', details: 'Tap a marker to jump to one.' };
   const title = formatSwingTitle(swing);
   return { title: swing.graded ? title : `${title} · Ungraded`, details: formatSwingDetails(swing) };
