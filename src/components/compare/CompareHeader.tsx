@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SegmentedControl } from '@/src/components/ui/SegmentedControl';
 import type { SelectionOption } from '@/src/components/ui/selection-props';
+import { TabTitle } from '@/src/components/ui/TabTitle';
 import { useReadySessions } from '@/src/hooks/use-sessions';
 import { spacing } from '@/src/theme/layout';
-import { MAX_COMPACT_FONT_SCALE, textStyles } from '@/src/theme/typography';
+import { MAX_COMPACT_FONT_SCALE } from '@/src/theme/typography';
 
 export type ComparisonMode = 'numbers' | 'swings';
 
@@ -26,9 +27,7 @@ export function CompareHeader({ mode, onModeChange }: CompareHeaderProps): React
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
   return (
     <View style={styles.header}>
-      <Text role="heading" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.title}>
-        Compare
-      </Text>
+      <TabTitle style={styles.title}>Compare</TabTitle>
       {hasPair && (
         <View style={[styles.modeSwitch, { flexBasis: MIN_SWITCH_WIDTH * fontScale }]}>
           <SegmentedControl
@@ -51,6 +50,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.xl,
     paddingHorizontal: spacing.lg,
   },
-  title: { ...textStyles.tabTitle, paddingVertical: spacing.md },
+  title: { paddingVertical: spacing.md },
   modeSwitch: { flexGrow: 1, paddingVertical: spacing.xs },
 });

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
+import { TabTitle } from '@/src/components/ui/TabTitle';
 import { colors } from '@/src/theme/colors';
-import { MAX_COMPACT_FONT_SCALE, textStyles } from '@/src/theme/typography';
 
 export function Wordmark(): ReactElement {
   return (
-    <Text role="heading" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={textStyles.tabTitle}>
+    <TabTitle>
       Court<Text style={styles.accent}>Coil</Text>
-    </Text>
+    </TabTitle>
   );
 }
 
