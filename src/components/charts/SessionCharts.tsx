@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { SessionDataError } from '@/src/components/recovery/SessionDataError';
 import { DeferredTabContent } from '@/src/components/session/DeferredTabContent';
-import { SessionDataError } from '@/src/components/session/SessionDataError';
 import { LoadingState } from '@/src/components/ui/LoadingState';
 import { useSessionSamples, useSwings } from '@/src/hooks/use-session-data';
 import type { Session } from '@/src/storage/session-schema';

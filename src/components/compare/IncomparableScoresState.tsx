@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { SessionDataError } from '@/src/components/session/SessionDataError';
+import { SessionDataError } from '@/src/components/recovery/SessionDataError';
 import { LoadingState } from '@/src/components/ui/LoadingState';
 import { useRegradeFailure } from '@/src/hooks/use-sessions';
 import type { Session } from '@/src/storage/session-schema';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { SessionThumbnail } from '@/src/components/library/SessionThumbnail';
+import { SessionThumbnail } from '@/src/components/session-list/SessionThumbnail';
 import { Chip } from '@/src/components/ui/Chip';
 import { Icon } from '@/src/components/ui/Icon';
 import { TouchTarget } from '@/src/components/ui/TouchTarget';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { SessionListItem } from '@/src/components/library/SessionListItem';
+import { SessionListItem } from '@/src/components/session-list/SessionListItem';
 import { BottomSheet } from '@/src/components/ui/BottomSheet';
 import { Icon } from '@/src/components/ui/Icon';
 import { useBottomSheet } from '@/src/components/ui/use-bottom-sheet';

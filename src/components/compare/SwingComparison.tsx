@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { SessionDataError } from '@/src/components/session/SessionDataError';
+import { SessionDataError } from '@/src/components/recovery/SessionDataError';
 import { ActionButton } from '@/src/components/ui/ActionButton';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { LoadingState } from '@/src/components/ui/LoadingState';

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, ActivityIndicator, ScrollView, StyleSheet, Text, View } from 'react-native';
 
-import { SessionThumbnail } from '@/src/components/library/SessionThumbnail';
+import { SessionThumbnail } from '@/src/components/session-list/SessionThumbnail';
 import { ActionButton } from '@/src/components/ui/ActionButton';
 import { IconBadge } from '@/src/components/ui/IconBadge';
 import { navigateBack } from '@/src/components/ui/navigate-back';

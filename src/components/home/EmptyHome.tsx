@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet, Text, View } from 'react-native';
 
 import { CaptureCards } from '@/src/components/capture/CaptureCards';
 import { FilmingTipsPanel } from '@/src/components/capture/FilmingTipsPanel';
-import { UnreadableSessionCards } from '@/src/components/library/UnreadableSessionCards';
 import { useFloatingControlsPadding } from '@/src/components/shell/floating-controls';
 import { Panel } from '@/src/components/ui/Panel';
 import { SectionLabel } from '@/src/components/ui/SectionLabel';
@@ -11,12 +10,13 @@ import { spacing } from '@/src/theme/layout';
 import { textStyles } from '@/src/theme/typography';
 
 import { SwingIllustration } from './SwingIllustration';
+import { UnreadableSessionCards } from './UnreadableSessionCards';
 
 export function EmptyHome(): ReactElement {
   const paddingBottom = useFloatingControlsPadding();
   return (
     <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]} testID="empty-home">
-      <UnreadableSessionCards maxVideoCount={1} />
+      <UnreadableSessionCards />
       <Panel style={styles.introduction}>
         <SwingIllustration size={112} />
         <View style={styles.introductionText}>

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { UnreadableSessionCards } from '@/src/components/library/UnreadableSessionCards';
 import { useFloatingControlsPadding } from '@/src/components/shell/floating-controls';
 import { useLibraryStore } from '@/src/hooks/use-stores';
 import { spacing } from '@/src/theme/layout';
@@ -12,6 +11,7 @@ import { LatestSessionCard } from './LatestSessionCard';
 import { RecentSessions } from './RecentSessions';
 import { TrendSection } from './TrendSection';
 import { UnfinishedSessionCard } from './UnfinishedSessionCard';
+import { UnreadableSessionCards } from './UnreadableSessionCards';
 
 export function HomeContent(): ReactElement {
   const sessions = useLibraryStore((state) => state.listedSessions);
@@ -24,7 +24,7 @@ export function HomeContent(): ReactElement {
   return (
     <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
       {unfinishedSession && <UnfinishedSessionCard session={unfinishedSession} />}
-      <UnreadableSessionCards maxVideoCount={1} />
+      <UnreadableSessionCards />
       {latestSession && <LatestSessionCard session={latestSession} />}
       <TrendSection sessions={sessions} />
       <HomeActions />

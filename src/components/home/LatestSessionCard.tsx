@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { useOpenSession } from '@/src/components/library/use-open-session';
 import { ComponentRings } from '@/src/components/score/ComponentRings';
 import { KeyNumberStrip } from '@/src/components/score/KeyNumberStrip';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { Panel } from '@/src/components/ui/Panel';
 import { TouchTarget } from '@/src/components/ui/TouchTarget';
 import { formatDateAndTime } from '@/src/format/time';
+import { useOpenSession } from '@/src/hooks/use-open-session';
 import type { Session } from '@/src/storage/session-schema';
 import { colors } from '@/src/theme/colors';
 import { spacing } from '@/src/theme/layout';

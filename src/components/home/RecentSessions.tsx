@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { SessionListItem } from '@/src/components/library/SessionListItem';
-import { useOpenSession } from '@/src/components/library/use-open-session';
+import { SessionListItem } from '@/src/components/session-list/SessionListItem';
 import { Icon } from '@/src/components/ui/Icon';
 import { SectionLabel } from '@/src/components/ui/SectionLabel';
 import { TouchTarget } from '@/src/components/ui/TouchTarget';
+import { useOpenSession } from '@/src/hooks/use-open-session';
 import type { Session } from '@/src/storage/session-schema';
 import { colors } from '@/src/theme/colors';
 import { spacing } from '@/src/theme/layout';

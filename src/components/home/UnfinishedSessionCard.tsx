@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { SessionThumbnail } from '@/src/components/library/SessionThumbnail';
-import { useOpenSession } from '@/src/components/library/use-open-session';
+import { SessionThumbnail } from '@/src/components/session-list/SessionThumbnail';
 import { ActionButton } from '@/src/components/ui/ActionButton';
 import { Panel } from '@/src/components/ui/Panel';
 import { useDeleteSession } from '@/src/hooks/use-delete-session';
+import { useOpenSession } from '@/src/hooks/use-open-session';
 import type { Session } from '@/src/storage/session-schema';
 import { colors } from '@/src/theme/colors';
 import { spacing } from '@/src/theme/layout';

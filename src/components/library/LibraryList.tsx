@@ -1,6 +1,8 @@
 import { useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, Text, View, type ListRenderItemInfo } from 'react-native';
 
+import { NewerSessionsCard } from '@/src/components/recovery/NewerSessionsCard';
+import { RecoverableVideoCard } from '@/src/components/recovery/RecoverableVideoCard';
 import { useFloatingControlsPadding } from '@/src/components/shell/floating-controls';
 import { Icon } from '@/src/components/ui/Icon';
 import { useRecoverableSessions } from '@/src/hooks/use-sessions';
@@ -13,8 +15,6 @@ import { textStyles } from '@/src/theme/typography';
 
 import { EmptyLibrary } from './EmptyLibrary';
 import { LibraryRow, type SwipedRow } from './LibraryRow';
-import { NewerSessionsCard } from './NewerSessionsCard';
-import { RecoverableVideoCard } from './RecoverableVideoCard';
 import { SessionSheets, type SessionSheetsHandle } from './SessionSheets';
 
 /** The height of the mounted rows, in viewport heights. */

@@ -6,14 +6,14 @@ import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { SessionListItem } from '@/src/components/session-list/SessionListItem';
 import { useDeleteSession } from '@/src/hooks/use-delete-session';
+import { useOpenSession } from '@/src/hooks/use-open-session';
 import type { Session } from '@/src/storage/session-schema';
 
 import { ROW_ACTION_NAMES, ROW_ACTIONS } from './row-actions';
-import { SessionListItem } from './SessionListItem';
 import type { SessionSheetsHandle } from './SessionSheets';
 import { SwipeAction } from './SwipeAction';
-import { useOpenSession } from './use-open-session';
 
 const ACCESSIBILITY_ACTIONS = ROW_ACTION_NAMES.map((name) => ({ name, label: ROW_ACTIONS[name].label }));
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
+import { SessionDataError } from '@/src/components/recovery/SessionDataError';
 import { AllSwingsExcludedState } from '@/src/components/session/AllSwingsExcludedState';
 import { NoSwingsState } from '@/src/components/session/NoSwingsState';
-import { SessionDataError } from '@/src/components/session/SessionDataError';
 import { useTabContentStyle } from '@/src/components/session/use-tab-content-style';
 import { useOpenVideoSpeedSheet } from '@/src/components/session/video-speed-context';
 import { VideoSpeedCard } from '@/src/components/session/VideoSpeedCard';

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { SessionDataError } from '@/src/components/recovery/SessionDataError';
 import { ActionButton } from '@/src/components/ui/ActionButton';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { LoadingState } from '@/src/components/ui/LoadingState';
 import { navigateBack } from '@/src/components/ui/navigate-back';
 import { useLibraryStore } from '@/src/hooks/use-stores';
 import type { LibraryState } from '@/src/stores/library-store';
-
-import { SessionDataError } from './SessionDataError';
 
 const TITLE = "Couldn't open this session";
 

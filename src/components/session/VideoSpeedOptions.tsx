@@ -3,11 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SLOW_MOTION_FACTORS, type SlowMotionFactor } from '@/src/analysis/types';
+import { describeSaveFailure } from '@/src/components/recovery/save-failure';
 import { useLibraryStore } from '@/src/hooks/use-stores';
 import { useServices } from '@/src/services/services-context';
 import { spacing } from '@/src/theme/layout';
 
-import { describeSaveFailure } from './save-failure';
 import { useCurrentSession } from './session-context';
 import { VideoSpeedOption } from './VideoSpeedOption';
 

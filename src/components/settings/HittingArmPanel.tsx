@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import type { HandedHint } from '@/src/analysis/types';
-import { describeSaveFailure } from '@/src/components/session/save-failure';
+import { describeSaveFailure } from '@/src/components/recovery/save-failure';
 import { Panel } from '@/src/components/ui/Panel';
 import { SegmentedControl } from '@/src/components/ui/SegmentedControl';
 import type { SelectionOption } from '@/src/components/ui/selection-props';

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import type { Swing } from '@/src/analysis/types';
-import { describeSaveFailure } from '@/src/components/session/save-failure';
+import { describeSaveFailure } from '@/src/components/recovery/save-failure';
 import { formatSwingTitle } from '@/src/format/swings';
 import { useLibraryStore } from '@/src/hooks/use-stores';
 import { useServices } from '@/src/services/services-context';

@@ -3,8 +3,8 @@ import { FlatList, type ListRenderItemInfo } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import type { Swing } from '@/src/analysis/types';
+import { SessionDataError } from '@/src/components/recovery/SessionDataError';
 import { NoSwingsState } from '@/src/components/session/NoSwingsState';
-import { SessionDataError } from '@/src/components/session/SessionDataError';
 import { useTabContentStyle } from '@/src/components/session/use-tab-content-style';
 import { LoadingState } from '@/src/components/ui/LoadingState';
 import { useSwings } from '@/src/hooks/use-session-data';

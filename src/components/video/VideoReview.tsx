@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
-import { SessionDataError } from '@/src/components/session/SessionDataError';
+import { SessionDataError } from '@/src/components/recovery/SessionDataError';
 import { useTabContentStyle } from '@/src/components/session/use-tab-content-style';
 import { ActionButton } from '@/src/components/ui/ActionButton';
 import { EmptyState } from '@/src/components/ui/EmptyState';

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 
-import { useAnalysisStore } from '@/src/hooks/use-stores';
 import type { Session } from '@/src/storage/session-schema';
+
+import { useAnalysisStore } from './use-stores';
 
 /** Returns a function that opens a ready session, and resumes the analysis of any other. */
 export function useOpenSession(): (session: Session) => void {

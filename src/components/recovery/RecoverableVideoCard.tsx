@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RecoveryCard } from '@/src/components/session/RecoveryCard';
 import { ActionButton } from '@/src/components/ui/ActionButton';
 import { useAnalyzeAgain } from '@/src/hooks/use-analyze-again';
 import { useConfirmedDeletion } from '@/src/hooks/use-delete-session';
 import type { UnreadableSession } from '@/src/sessions/read-library';
 import { spacing } from '@/src/theme/layout';
+
+import { RecoveryCard } from './RecoveryCard';
 
 const CORRUPT_RECORD_TEXT = {
   icon: 'construct',

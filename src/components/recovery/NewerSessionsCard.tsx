@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { RecoveryCard } from '@/src/components/session/RecoveryCard';
 import { formatCount } from '@/src/format/numbers';
 import { useLibraryStore } from '@/src/hooks/use-stores';
+
+import { RecoveryCard } from './RecoveryCard';
 
 /** One card for all sessions in a newer format, or nothing when there is none. */
 export function NewerSessionsCard(): ReactElement | null {
