@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { SessionThumbnail } from '@/src/components/session-list/SessionThumbnail';
-import { ActionButton } from '@/src/components/ui/ActionButton';
+import { ActionButtonPair } from '@/src/components/ui/ActionButtonPair';
 import { Panel } from '@/src/components/ui/Panel';
 import { useDeleteSession } from '@/src/hooks/use-delete-session';
 import { useOpenSession } from '@/src/hooks/use-open-session';
@@ -40,15 +40,10 @@ export function UnfinishedSessionCard({ session }: { session: Session }): ReactE
           </Text>
         </View>
       </View>
-      <View style={styles.actions}>
-        <ActionButton
-          label="Discard"
-          variant="neutral"
-          onPress={() => deleteSession(session)}
-          style={styles.action}
-        />
-        <ActionButton label={actionLabel} onPress={() => openSession(session)} style={styles.action} />
-      </View>
+      <ActionButtonPair
+        neutralAction={{ label: 'Discard', onPress: () => deleteSession(session) }}
+        mainAction={{ label: actionLabel, onPress: () => openSession(session) }}
+      />
     </Panel>
   );
 }
@@ -57,6 +52,4 @@ const styles = StyleSheet.create({
   panel: { gap: spacing.md },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1, gap: 2 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1 },
 });

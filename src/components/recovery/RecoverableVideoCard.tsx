@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '@/src/components/ui/ActionButton';
+import { ActionButtonPair } from '@/src/components/ui/ActionButtonPair';
 import { useAnalyzeAgain } from '@/src/hooks/use-analyze-again';
 import { useConfirmedDeletion } from '@/src/hooks/use-delete-session';
 import type { UnreadableSession } from '@/src/sessions/read-library';
-import { spacing } from '@/src/theme/layout';
 
 import { RecoveryCard } from './RecoveryCard';
 
@@ -37,20 +35,10 @@ export function RecoverableVideoCard({
   const text = cause === 'missing-record' ? MISSING_RECORD_TEXT : CORRUPT_RECORD_TEXT;
   return (
     <RecoveryCard {...text} testID="recoverable-video-card">
-      <View style={styles.actions}>
-        <ActionButton
-          label="Delete"
-          variant="neutral"
-          onPress={() => confirmAndDelete(id, DELETION_CONFIRMATION)}
-          style={styles.action}
-        />
-        <ActionButton label="Analyse" onPress={analyzeAgain} style={styles.action} />
-      </View>
+      <ActionButtonPair
+        neutralAction={{ label: 'Delete', onPress: () => confirmAndDelete(id, DELETION_CONFIRMATION) }}
+        mainAction={{ label: 'Analyse', onPress: analyzeAgain }}
+      />
     </RecoveryCard>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1 },
-});

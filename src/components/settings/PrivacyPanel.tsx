@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { IconRow } from '@/src/components/ui/IconRow';
+import { IconRowList } from '@/src/components/ui/IconRowList';
 import { Panel } from '@/src/components/ui/Panel';
 import { colors } from '@/src/theme/colors';
 
@@ -25,9 +25,7 @@ const PRIVACY_STATEMENTS = [
 export function PrivacyPanel(): ReactElement {
   return (
     <Panel>
-      {PRIVACY_STATEMENTS.map((statement, index) => (
-        <IconRow key={statement.title} {...statement} color={colors.success} hasSeparator={index > 0} />
-      ))}
+      <IconRowList rows={PRIVACY_STATEMENTS} color={colors.success} />
     </Panel>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { FOCUS_THRESHOLD, STRENGTH_THRESHOLD } from '@/src/analysis/coaching';
 import { MIN_TRACKED_FRACTION } from '@/src/analysis/scoring/grade-swing';
-import { IconRow } from '@/src/components/ui/IconRow';
+import { IconRowList } from '@/src/components/ui/IconRowList';
 import { Panel } from '@/src/components/ui/Panel';
 import { formatPercentage } from '@/src/format/numbers';
 import { colors } from '@/src/theme/colors';
@@ -28,9 +28,7 @@ const SCORING_RULES = [
 export function ScoringRulesPanel(): ReactElement {
   return (
     <Panel color={colors.primary}>
-      {SCORING_RULES.map((rule, index) => (
-        <IconRow key={rule.title} {...rule} hasSeparator={index > 0} />
-      ))}
+      <IconRowList rows={SCORING_RULES} />
     </Panel>
   );
 }

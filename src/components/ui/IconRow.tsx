@@ -8,7 +8,7 @@ import { textStyles } from '@/src/theme/typography';
 import type { IconName } from './icon-name';
 import { IconBadge } from './IconBadge';
 
-interface IconRowProps {
+export interface IconRowProps {
   icon: IconName;
   title: string;
   description: string;
