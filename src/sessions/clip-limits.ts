@@ -2,7 +2,7 @@ import type { SessionSource } from '@/src/storage/session-schema';
 
 import { ClipError } from './failure-cause';
 
-export const MIN_CLIP_DURATION_MS = 1000;
+const MIN_CLIP_DURATION_MS = 1000;
 export const MAX_CLIP_DURATION_MS = 5 * 60 * 1000;
 
 /** A recording is exempt from the maximum: the camera enforces it, and its file can be slightly longer. */

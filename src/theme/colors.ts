@@ -1,16 +1,12 @@
 /** Returns `#RRGGBBAA` for a `#RRGGBB` colour and an `opacity` from 0 to 1. */
 export function applyOpacity(color: string, opacity: number): string {
-  return (
-    color +
-    Math.round(opacity * 255)
-      .toString(16)
-      .padStart(2, '0')
-      .toUpperCase()
-  );
+  const alphaHex = Math.round(opacity * 255).toString(16);
+  return color + alphaHex.padStart(2, '0').toUpperCase();
 }
 
 const WHITE = '#FFFFFF';
 const BLACK = '#000000';
+const PRIMARY = '#FF3D00';
 
 export const colors = {
   white: WHITE,
@@ -28,10 +24,12 @@ export const colors = {
   textSecondary: applyOpacity(WHITE, 0.68),
   textMuted: applyOpacity(WHITE, 0.56),
 
-  primary: '#FF3D00',
+  primary: PRIMARY,
   /** The accent as text, where `primary` would miss a contrast of 4.5:1. */
   primaryLight: '#FF7A4D',
   primaryContainer: '#4D1200',
+  /** The fill of a selected or accented control. */
+  primaryTint: applyOpacity(PRIMARY, 0.22),
 
   success: '#00E676',
   warning: '#FFC400',

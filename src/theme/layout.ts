@@ -1,4 +1,4 @@
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 } as const;
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const radii = { tag: 8, control: 16, sheet: 24, card: 26, pill: 999 } as const;
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/src/components/ui/IconButton';
-import { applyOpacity, colors } from '@/src/theme/colors';
+import { colors } from '@/src/theme/colors';
 import { radii } from '@/src/theme/layout';
 
 import { replaceSide, swapSides, type SessionPair } from './session-pair';
@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     marginTop: 32,
     borderRadius: radii.pill,
-    backgroundColor: applyOpacity(colors.primary, 0.22),
+    backgroundColor: colors.primaryTint,
   },
   compactSwapButton: { marginTop: 0 },
 });

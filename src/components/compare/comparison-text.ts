@@ -10,7 +10,7 @@ export function formatComparedValue(value: number | null, unit: ComparisonUnit):
 }
 
 /** Returns the accessibility label of a delta: `Down 4°`. */
-export function describeDelta(delta: number | null, unit: ComparisonUnit): string {
+function describeDelta(delta: number | null, unit: ComparisonUnit): string {
   if (delta === null) return 'Nothing to compare';
   if (delta === 0) return 'No change';
   return `${delta > 0 ? 'Up' : 'Down'} ${formatComparedValue(Math.abs(delta), unit)}`;

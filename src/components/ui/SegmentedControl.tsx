@@ -2,7 +2,7 @@ import * as Haptics from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { applyOpacity, colors } from '@/src/theme/colors';
+import { colors } from '@/src/theme/colors';
 import { radii, spacing } from '@/src/theme/layout';
 import { MAX_COMPACT_FONT_SCALE, textStyles } from '@/src/theme/typography';
 
@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.panel,
   },
   segment: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.xs, borderRadius: radii.pill },
-  selectedSegment: { backgroundColor: applyOpacity(colors.primary, 0.22) },
+  selectedSegment: { backgroundColor: colors.primaryTint },
   label: { ...textStyles.bodyStrong, color: colors.textMuted, textAlign: 'center' },
   selectedLabel: { color: colors.textPrimary },
 });

@@ -11,13 +11,12 @@ interface StackHeaderProps {
   title: string;
   /** Typically an `IconButton`. */
   rightControl?: ReactNode;
-  onBack?: () => void;
 }
 
-export function StackHeader({ title, rightControl, onBack = navigateBack }: StackHeaderProps): ReactElement {
+export function StackHeader({ title, rightControl }: StackHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
-      <IconButton icon="chevron-back" accessibilityLabel="Back" onPress={onBack} testID="back-button" />
+      <IconButton icon="chevron-back" accessibilityLabel="Back" onPress={navigateBack} testID="back-button" />
       <Text
         role="heading"
         numberOfLines={1}

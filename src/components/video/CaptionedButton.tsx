@@ -5,7 +5,7 @@ import { StyleSheet, Text } from 'react-native';
 import { Icon } from '@/src/components/ui/Icon';
 import type { IconName } from '@/src/components/ui/icon-name';
 import { TouchTarget } from '@/src/components/ui/TouchTarget';
-import { applyOpacity, colors } from '@/src/theme/colors';
+import { colors } from '@/src/theme/colors';
 import { radii, spacing } from '@/src/theme/layout';
 import { MAX_COMPACT_FONT_SCALE, textStyles } from '@/src/theme/typography';
 
@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.control,
   },
-  checkedButton: { backgroundColor: applyOpacity(colors.primary, 0.22) },
+  checkedButton: { backgroundColor: colors.primaryTint },
   checkedCaption: { color: colors.textPrimary },
 });
