@@ -5,11 +5,12 @@ import type { UnreadableSession } from '@/src/sessions/read-library';
 import { hasOutdatedScores } from '@/src/sessions/regrade-session';
 import type { Session } from '@/src/storage/session-schema';
 import type { DataErrorCause } from '@/src/storage/storage-errors';
+import { findSession } from '@/src/stores/library-store';
 
 import { useLibraryStore } from './use-stores';
 
-export function useSession(sessionId: string | undefined): Session | undefined {
-  return useLibraryStore(({ sessions }) => sessions.find(({ id }) => id === sessionId));
+export function useSession(sessionId: string): Session | undefined {
+  return useLibraryStore((state) => findSession(state, sessionId));
 }
 
 /** Returns the sessions whose analysis has completed, newest first. */
@@ -23,7 +24,7 @@ export function useRecoverableSessions(): UnreadableSession[] {
   return useLibraryStore((state) => state.unreadableSessions).filter(({ cause }) => cause !== 'newer-format');
 }
 
-/** Returns why `session` cannot get the current `SCORING_VERSION`, or null when it has it or awaits its re-grade. */
+/** Returns why `session` cannot be re-graded, or null when its scores are current or its re-grade is pending. */
 export function useRegradeFailure(session: Session): DataErrorCause | null {
   const cause = useLibraryStore(({ regradeFailures }) => regradeFailures[session.id] ?? null);
   if (session.scoringVersion > SCORING_VERSION) return 'newer-format';

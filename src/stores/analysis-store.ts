@@ -7,7 +7,7 @@ import type { Session } from '@/src/storage/session-schema';
 
 import { isJobActive, isReanalysis, type AnalysisJob } from './analysis-job';
 import { createAnalysisTasks } from './analysis-tasks';
-import type { LibraryState, LibraryStore } from './library-store';
+import { findSession, type LibraryStore } from './library-store';
 import type { SettingsStore } from './settings-store';
 
 /** One job runs at a time: while it is active, only `analyzeRecording` starts another. */
@@ -113,7 +113,7 @@ export function createAnalysisStore(
         const session = await abortTask();
         if (!session) return;
         try {
-          const keepsSession = isReanalysis(job) && hasSession(library.getState(), session.id);
+          const keepsSession = isReanalysis(job) && findSession(library.getState(), session.id);
           // The task may have committed a new revision after its cancellation.
           if (keepsSession) library.getState().upsertSession(session);
           else await library.getState().deleteSession(session.id);
@@ -148,12 +148,8 @@ function cancelOnSessionDeletion(store: AnalysisStore, library: LibraryStore): v
   library.subscribe((state, previousState) => {
     const { job, cancelAnalysis } = store.getState();
     if (job.status !== 'running') return;
-    const wasDeleted = hasSession(previousState, job.session.id) && !hasSession(state, job.session.id);
+    const wasDeleted = findSession(previousState, job.session.id) && !findSession(state, job.session.id);
     // The first deletion has succeeded, so the player has no failure to act on.
     if (wasDeleted) cancelAnalysis().catch(() => {});
   });
-}
-
-function hasSession({ sessions }: LibraryState, sessionId: string): boolean {
-  return sessions.some(({ id }) => id === sessionId);
 }

@@ -6,7 +6,7 @@ import type { WorkflowContext } from '@/src/sessions/workflow-context';
 import type { Session } from '@/src/storage/session-schema';
 
 import { isExportActive, type ExportJob } from './export-job';
-import type { LibraryStore } from './library-store';
+import { findSession, type LibraryStore } from './library-store';
 import { throttleProgress } from './throttle-progress';
 
 export interface ExportState {
@@ -23,17 +23,13 @@ export function createExportStore(context: WorkflowContext, library: LibraryStor
   return createStore<ExportState>((set, get) => {
     let controller: AbortController | null = null;
 
-    function findSession(sessionId: string): Session | undefined {
-      return library.getState().sessions.find(({ id }) => id === sessionId);
-    }
-
     async function runExport(session: Session, signal: AbortSignal): Promise<void> {
       function setJob(job: ExportJob): void {
         if (!signal.aborted) set({ job });
       }
 
       const unsubscribeFromLibrary = library.subscribe(() => {
-        if (!signal.aborted && !findSession(session.id)) get().cancelExport();
+        if (!signal.aborted && !findSession(library.getState(), session.id)) get().cancelExport();
       });
       let wasBackgrounded = false;
       const unsubscribeFromLifecycle = context.appLifecycle.subscribe((state) => {
@@ -62,7 +58,7 @@ export function createExportStore(context: WorkflowContext, library: LibraryStor
       job: { status: 'idle' },
 
       startExport(sessionId) {
-        const session = findSession(sessionId);
+        const session = findSession(library.getState(), sessionId);
         if (!session || isExportActive(get().job)) return;
         controller = new AbortController();
         void runExport(session, controller.signal);

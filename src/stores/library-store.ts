@@ -12,6 +12,7 @@ import { createSerialQueue } from '@/src/storage/serial-queue';
 import type { Session } from '@/src/storage/session-schema';
 import { getDataErrorCause, type DataErrorCause } from '@/src/storage/storage-errors';
 
+import { excludeId, replaceSession, sortNewestFirst } from './session-lists';
 import { throttleProgress } from './throttle-progress';
 
 /** Rendering Home costs several times as much as re-grading a short session. */
@@ -47,6 +48,10 @@ export interface LibraryState {
 
 export type LibraryStore = StoreApi<LibraryState>;
 
+export function findSession({ sessions }: LibraryState, sessionId: string): Session | undefined {
+  return sessions.find(({ id }) => id === sessionId);
+}
+
 export function createLibraryStore(context: WorkflowContext): LibraryStore {
   const enqueueRegrade = createSerialQueue();
   let loadCount = 0;
@@ -74,9 +79,9 @@ export function createLibraryStore(context: WorkflowContext): LibraryStore {
   }
 
   async function regradeIfOutdated(sessionId: string): Promise<void> {
-    const { sessions } = store.getState();
+    const currentSession = findSession(store.getState(), sessionId);
     // A correction, a reset or a deletion may have preceded this task.
-    if (!sessions.some((session) => session.id === sessionId && hasOutdatedScores(session))) return;
+    if (!currentSession || !hasOutdatedScores(currentSession)) return;
     try {
       const session = await regradeSession(context, sessionId);
       store.setState((state) => ({ sessions: replaceSession(state.sessions, session) }));
@@ -153,20 +158,4 @@ function createSessionLists(
 ): Pick<LibraryState, 'sessions' | 'listedSessions'> {
   const sessions = sortNewestFirst(unsortedSessions);
   return { sessions, listedSessions: sessions };
-}
-
-function replaceSession(sessions: readonly Session[], replacement: Session): Session[] {
-  return sessions.map((session) => (session.id === replacement.id ? replacement : session));
-}
-
-/** ISO timestamps in UTC sort as plain strings. The id makes the order total. */
-function sortNewestFirst(sessions: readonly Session[]): Session[] {
-  return [...sessions].sort((first, second) => {
-    if (first.createdAt === second.createdAt) return first.id < second.id ? 1 : -1;
-    return first.createdAt < second.createdAt ? 1 : -1;
-  });
-}
-
-function excludeId<Item extends { id: string }>(items: readonly Item[], id: string): Item[] {
-  return items.filter((item) => item.id !== id);
 }

@@ -6,7 +6,7 @@ import { EmptyState } from '@/src/components/ui/EmptyState';
 import { LoadingState } from '@/src/components/ui/LoadingState';
 import { navigateBack } from '@/src/components/ui/navigate-back';
 import { useLibraryStore } from '@/src/hooks/use-stores';
-import type { LibraryState } from '@/src/stores/library-store';
+import { findSession, type LibraryState } from '@/src/stores/library-store';
 
 const TITLE = "Couldn't open this session";
 
@@ -41,7 +41,7 @@ export function SessionFallback({ sessionId }: { sessionId: string }): ReactElem
 function getFallbackCause(library: LibraryState, sessionId: string): FallbackCause {
   if (library.status === 'loading') return 'loading';
   if (library.status === 'failed') return 'library-failed';
-  if (library.sessions.some(({ id }) => id === sessionId)) return 'not-analyzed';
+  if (findSession(library, sessionId)) return 'not-analyzed';
   const cause = library.unreadableSessions.find(({ id }) => id === sessionId)?.cause ?? 'not-found';
   return cause === 'missing-record' ? 'not-analyzed' : cause;
 }
