@@ -11,7 +11,7 @@ export const StoresContext = createContext<AppStores | null>(null);
 
 export function useStores(): AppStores {
   const stores = use(StoresContext);
-  if (!stores) throw new Error('useStores was called outside a StoresContext provider');
+  if (!stores) throw new Error('useStores requires a StoresContext provider');
   return stores;
 }
 

@@ -77,7 +77,7 @@ export function findNearestSwing(swings: readonly Swing[], timeMs: number): Swin
   return findMaxBy(swings, ({ peakMs }) => -Math.abs(peakMs - timeMs));
 }
 
-/** Returns the non-excluded swing whose window contains `timeMs`. Where windows overlap, the nearest peak decides. */
+/** Returns the non-excluded swing whose window contains `timeMs`. Of several, the one with the nearest peak. */
 export function findSwingAtTime(swings: readonly Swing[], timeMs: number): Swing | null {
   const candidates = swings.filter(
     (swing) => swing.startMs <= timeMs && timeMs <= swing.endMs && !swing.excluded,

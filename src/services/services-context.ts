@@ -6,6 +6,6 @@ export const ServicesContext = createContext<Services | null>(null);
 
 export function useServices(): Services {
   const services = use(ServicesContext);
-  if (!services) throw new Error('useServices was called outside a ServicesContext provider');
+  if (!services) throw new Error('useServices requires a ServicesContext provider');
   return services;
 }

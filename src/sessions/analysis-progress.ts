@@ -1,7 +1,7 @@
 import { MIN_SAMPLE_INTERVAL_MS } from '@/src/analysis/sampling';
 import type { Session } from '@/src/storage/session-schema';
 
-/** Assumed when the container states no frame rate. */
+/** Assumed when the container has no frame rate. */
 const DEFAULT_FPS = 30;
 
 export interface AnalysisProgress {

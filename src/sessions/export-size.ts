@@ -4,7 +4,7 @@ import type { Session } from '@/src/storage/session-schema';
 const MAX_OUTPUT_SHORT_SIDE = 1080;
 /** About 16 Mbit/s at 1080p and 30 fps, which is the bit rate of H.264 from a phone camera. */
 const BITS_PER_PIXEL = 0.25;
-/** Also applies when the container states no frame rate, and `fps` is 0. */
+/** Also applies when the container has no frame rate, and `fps` is 0. */
 const MIN_ESTIMATED_FPS = 30;
 const AUDIO_BITS_PER_SECOND = 256_000;
 

@@ -21,7 +21,7 @@ export async function loadLibrary(context: WorkflowContext): Promise<Library> {
   return library;
 }
 
-/** Gives each recording a session directory, because the system can clear the camera's cache at any time. */
+/** Moves each recording into a new session directory, because the system can clear the camera's cache at any time. */
 async function moveCachedRecordings(context: WorkflowContext): Promise<void> {
   const { fileStorage } = context;
   const uris = await fileStorage.listCachedRecordings();

@@ -7,18 +7,18 @@ import { findVideoPath } from '@/src/storage/video-storage';
 
 import type { WorkflowContext } from './workflow-context';
 
-/** A session without a valid record. Its data is left as it is. */
+/** A session without a valid record. Its data is not modified. */
 export interface UnreadableSession {
   id: string;
   cause: 'corrupt' | 'missing-record' | 'newer-format';
 }
 
-interface Records {
+interface SessionRecords {
   sessions: Session[];
   unreadableSessions: UnreadableSession[];
 }
 
-export interface Library extends Records {
+export interface Library extends SessionRecords {
   /** Each has a deletion marker, or has neither a record nor a video. */
   deletableSessionIds: string[];
   /** The swings keys that an interrupted grading left. */
@@ -55,12 +55,12 @@ export async function readLibrary({ fileStorage, keyValueStorage }: WorkflowCont
 async function readRecords(
   keyValueStorage: KeyValueStorage,
   recordKeys: readonly ParsedKey[],
-): Promise<Records> {
+): Promise<SessionRecords> {
   const textByKey = await readValues(
     keyValueStorage,
     recordKeys.map(({ key }) => key),
   );
-  const records: Records = { sessions: [], unreadableSessions: [] };
+  const records: SessionRecords = { sessions: [], unreadableSessions: [] };
   for (const { key, sessionId } of recordKeys) {
     try {
       records.sessions.push(decodeJson(key, textByKey.get(key) ?? null, sessionSchema));

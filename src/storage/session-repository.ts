@@ -27,7 +27,7 @@ import { swingsSchema } from './swing-schema';
 
 /**
  * Reads and writes session records. Writes run one at a time, and each re-reads the record, so that a
- * re-grade cannot undo a concurrent rename or delete. The order within each write survives a crash at any step.
+ * re-grade cannot undo a concurrent rename or delete. The steps of each write are crash-consistent.
  */
 export class SessionRepository {
   private readonly enqueueWrite = createSerialQueue();
@@ -78,7 +78,7 @@ export class SessionRepository {
       throw error;
     });
     return {
-      // A record has the factor 1 also when the player has stated none. Null lets analysis ask for it.
+      // `slowMotionFactor` is also 1 when the player has selected none. Null enables slow-motion detection.
       slowMotionFactor: slowMotionFactor === 1 ? null : slowMotionFactor,
       exclusions: swings
         .filter(({ excluded }) => excluded)
@@ -127,7 +127,7 @@ export class SessionRepository {
     });
   }
 
-  /** The swings key is written first and removed last, so the key list alone reveals an unused revision. */
+  /** The swings key is written first and removed last, so the key list alone identifies an unused revision. */
   async deleteRevision(sessionId: string, revision: number): Promise<void> {
     await this.fileStorage.deletePath(getMetricPath(sessionId, revision));
     await this.keyValueStorage.removeItem(getSwingsKey(sessionId, revision));

@@ -60,10 +60,10 @@ export function createAnalysisTasks(
 
   async function analyzeStoredVideo(session: Session, options: TaskOptions): Promise<Session | null> {
     const { signal } = options;
-    const showProgress = (progress: AnalysisProgress): void =>
+    const reportProgress = (progress: AnalysisProgress): void =>
       setJob({ status: 'running', session, progress }, signal);
-    showProgress(estimateProgress(session, 0, null));
-    const onProgress = throttleProgress(showProgress);
+    reportProgress(estimateProgress(session, 0, null));
+    const onProgress = throttleProgress(reportProgress);
     const outcome = await analyzeSession(context, session, { ...options, onProgress });
     switch (outcome.status) {
       case 'aborted':

@@ -32,7 +32,7 @@ export interface LibraryState {
   regradeFailures: Partial<Record<string, DataErrorCause>>;
   /** Also starts re-grading outdated sessions in the background. Only the first call deletes or moves files. */
   loadLibrary(): Promise<void>;
-  /** Shows a record that a workflow has already stored. */
+  /** Updates only the in-memory lists, with a record that a workflow has already stored. */
   upsertSession(session: Session): void;
   /** Rejects when the write fails. */
   renameSession(sessionId: string, name: string): Promise<void>;

@@ -23,7 +23,7 @@ export function CaptureSheet({ controller }: CaptureSheetProps): ReactElement {
             icon={icon}
             title={title}
             description={description}
-            onPress={() => controller.closeSheetThen(startCapture)}
+            onPress={() => controller.closeSheetAndRun(startCapture)}
             testID={`${id}-tile`}
           />
         ))}

@@ -24,19 +24,19 @@ const MIN_ANGLE_SPAN_DEG = 20;
 
 /** In display order. */
 export const METRIC_CHARTS: readonly MetricChart[] = [
-  { id: 'wrist-speed', minYSpan: 100, ...definePair('Wrist speed', 'wristSpeedL', 'wristSpeedR') },
-  { id: 'shoulder-rotation', minYSpan: MIN_ANGLE_SPAN_DEG, ...defineMetric('shoulderLineAngle') },
-  { id: 'hip-rotation', minYSpan: MIN_ANGLE_SPAN_DEG, ...defineMetric('hipLineAngle') },
-  { id: 'knee-angle', minYSpan: MIN_ANGLE_SPAN_DEG, ...definePair('Knee angle', 'kneeL', 'kneeR') },
-  { id: 'elbow-angle', minYSpan: MIN_ANGLE_SPAN_DEG, ...definePair('Elbow angle', 'elbowL', 'elbowR') },
-  { id: 'torso-lean', minYSpan: MIN_ANGLE_SPAN_DEG, ...defineMetric('torsoLean') },
-  { id: 'stance-width', minYSpan: 1, ...defineMetric('stanceRatio') },
-  { id: 'torso-length', minYSpan: 20, ...defineMetric('torsoLen') },
+  { id: 'wrist-speed', minYSpan: 100, ...buildPairChart('Wrist speed', 'wristSpeedL', 'wristSpeedR') },
+  { id: 'shoulder-rotation', minYSpan: MIN_ANGLE_SPAN_DEG, ...buildSingleChart('shoulderLineAngle') },
+  { id: 'hip-rotation', minYSpan: MIN_ANGLE_SPAN_DEG, ...buildSingleChart('hipLineAngle') },
+  { id: 'knee-angle', minYSpan: MIN_ANGLE_SPAN_DEG, ...buildPairChart('Knee angle', 'kneeL', 'kneeR') },
+  { id: 'elbow-angle', minYSpan: MIN_ANGLE_SPAN_DEG, ...buildPairChart('Elbow angle', 'elbowL', 'elbowR') },
+  { id: 'torso-lean', minYSpan: MIN_ANGLE_SPAN_DEG, ...buildSingleChart('torsoLean') },
+  { id: 'stance-width', minYSpan: 1, ...buildSingleChart('stanceRatio') },
+  { id: 'torso-length', minYSpan: 20, ...buildSingleChart('torsoLen') },
 ];
 
 type ChartContent = Omit<MetricChart, 'id' | 'minYSpan'>;
 
-function defineMetric(name: MetricName): ChartContent {
+function buildSingleChart(name: MetricName): ChartContent {
   const badge = METRIC_BADGES[name];
   return {
     title: METRIC_LABELS[name],
@@ -47,10 +47,10 @@ function defineMetric(name: MetricName): ChartContent {
 }
 
 /** The two lines differ in lightness, so they are distinguishable without colour vision. */
-function definePair(title: string, leftName: MetricName, rightName: MetricName): ChartContent {
+function buildPairChart(title: string, leftName: MetricName, rightName: MetricName): ChartContent {
   const lines: MetricLine[] = [
     { name: leftName, color: colors.white, sideLabel: 'Left' },
     { name: rightName, color: METRIC_BADGES[rightName].color, sideLabel: 'Right' },
   ];
-  return { ...defineMetric(rightName), title, lines };
+  return { ...buildSingleChart(rightName), title, lines };
 }

@@ -20,18 +20,18 @@ export function SwingComparison({ pair }: { pair: SessionPair }): ReactElement {
   const [retryCount, setRetryCount] = useState(0);
   const sessions = [pair.before, pair.after];
 
-  const slowSession = sessions.find(({ slowMotionSuspected }) => slowMotionSuspected);
-  if (slowSession) {
+  const slowMotionSession = sessions.find(({ slowMotionSuspected }) => slowMotionSuspected);
+  if (slowMotionSession) {
     return (
       <EmptyState
         icon="speedometer"
-        title={`Is “${slowSession.name}” in slow motion?`}
+        title={`Is “${slowMotionSession.name}” in slow motion?`}
         message="Set its video speed first, so that both swings play in step."
       >
         <ActionButton
           label="Open session"
           icon="arrow-forward"
-          onPress={() => router.navigate({ pathname: '/session/[id]', params: { id: slowSession.id } })}
+          onPress={() => router.navigate({ pathname: '/session/[id]', params: { id: slowMotionSession.id } })}
         />
       </EmptyState>
     );

@@ -2,7 +2,7 @@ import type { SessionSamples } from '@/src/analysis/frame-samples';
 import { getSampleTimeMs } from '@/src/analysis/joint-samples';
 import type { SlowMotionFactor, Swing } from '@/src/analysis/types';
 import type { PlaybackStore } from '@/src/components/video/playback-store';
-import type { TimeRange } from '@/src/components/video/scrubber-scale';
+import type { TimeRange } from '@/src/components/video/transport';
 import { getSwingFrameIndexes } from '@/src/overlay/timeline';
 
 /** Above this rate, iOS plays only some videos and skips their frames. */

@@ -13,20 +13,20 @@ import {
   type AlignedClip,
 } from './aligned-clip';
 
-/** Half a frame at 60 fps. A clip that leads by more plays at `CORRECTION_RATE_FACTOR` until it is level. */
+/** Half a frame at 60 fps. A clip that leads by more plays at `CORRECTION_RATE_FACTOR` until its lead is 0. */
 const LEAD_TOLERANCE_MS = 8;
 const CORRECTION_RATE_FACTOR = 0.8;
-/** A clip that leads by more pauses until the other reaches it. */
+/** A clip that leads by more pauses until its lead is within `LEAD_TOLERANCE_MS`. */
 const MAX_LEAD_MS = 60;
 
 export interface SynchronizedState extends TransportState {
-  /** Pauses `clips` at their peaks and follows their status. Returns the function that detaches them. */
+  /** Pauses `clips` at their peaks and subscribes to their status. Returns the function that detaches them. */
   attachClips(clips: readonly AlignedClip[]): () => void;
 }
 
 /**
  * Controls several videos as one. `timeMs` is real time from the peak, and `rate` is a multiple of real time.
- * The clock is the clip that is furthest behind. No clip seeks to catch up, because an exact seek stalls it.
+ * `timeMs` is the minimum of the clip times. Drift is corrected by rate, because an exact seek stalls playback.
  */
 export function createSynchronizedStore(initialClips: readonly AlignedClip[]): StoreApi<SynchronizedState> {
   return createStore<SynchronizedState>((set, get) => {
@@ -106,7 +106,7 @@ export function createSynchronizedStore(initialClips: readonly AlignedClip[]): S
   });
 }
 
-/** A clip whose video starts inside the swing also leads, so it stays on its first frame until that is due. */
+/** A clip whose video starts inside the swing also leads, so it stays on its first frame until `timeMs` reaches it. */
 function correctLead({ playback, slowMotionFactor }: AlignedClip, leadMs: number, sharedRate: number): void {
   const { isPlaying, rate, play, pause, setRate } = playback.getState();
   const fullRate = sharedRate * slowMotionFactor;

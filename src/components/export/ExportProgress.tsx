@@ -8,7 +8,7 @@ import type { Session } from '@/src/storage/session-schema';
 
 interface ExportProgressProps {
   session: Session;
-  /** The rendered share, from 0 to 1. */
+  /** The rendered fraction, from 0 to 1. */
   fraction: number;
 }
 

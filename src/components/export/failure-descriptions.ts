@@ -13,7 +13,7 @@ interface FailureDescription {
 }
 
 export function describeExportFailure(cause: ExportFailureCause, session: Session): FailureDescription {
-  const requiredSpace = formatByteCount(estimateRequiredByteCount(session));
+  const requiredSizeText = formatByteCount(estimateRequiredByteCount(session));
   const descriptions: Record<ExportFailureCause, FailureDescription> = {
     'permission-denied': {
       icon: 'images',
@@ -25,7 +25,7 @@ export function describeExportFailure(cause: ExportFailureCause, session: Sessio
     'storage-full': {
       icon: 'file-tray-full',
       title: 'Not enough storage for this video',
-      message: `Exporting it needs about ${requiredSpace} free. Clear some space on your phone, then try again.`,
+      message: `Exporting it needs about ${requiredSizeText} free. Clear some space on your phone, then try again.`,
       isRetryable: true,
     },
     interrupted: {

@@ -16,7 +16,7 @@ import { spacing } from '@/src/theme/layout';
 import { componentColors } from '@/src/theme/score-colors';
 import { textStyles } from '@/src/theme/typography';
 
-/** At a font scale of 1. With less room, the parent wraps the highlights below the rings. */
+/** At a font scale of 1. Below this width, the parent wraps the highlights below the rings. */
 const MIN_WIDTH = 116;
 
 /** The top strength and focus item of `session`, or the reason why it has no score. */

@@ -17,7 +17,7 @@ export interface SessionSheetsHandle {
   openRenameSheet(session: Session): void;
 }
 
-/** The sheets that all rows share. Their state lives here, so that opening one does not re-render the list. */
+/** The sheets that all rows share. Their state is local, so that opening one does not re-render the list. */
 export function SessionSheets({ ref }: { ref: Ref<SessionSheetsHandle> }): ReactElement | null {
   const [session, setSession] = useState<Session | null>(null);
   const menuSheet = useBottomSheet();
@@ -51,7 +51,7 @@ export function SessionSheets({ ref }: { ref: Ref<SessionSheetsHandle> }): React
                 icon={icon}
                 color={color}
                 title={label}
-                onPress={() => menuSheet.closeSheetThen(actionHandlers[name])}
+                onPress={() => menuSheet.closeSheetAndRun(actionHandlers[name])}
               />
             );
           })}

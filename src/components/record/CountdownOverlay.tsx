@@ -4,7 +4,7 @@ import { AccessibilityInfo, StyleSheet, Text, useWindowDimensions, View } from '
 import { colors } from '@/src/theme/colors';
 import { textStyles } from '@/src/theme/typography';
 
-/** Of the window's shorter side. Digits are then about 3 cm tall, legible from 6 m, and "10" still fits. */
+/** A fraction of the window's short side. Digits are then about 3 cm tall, legible from 6 m, and "10" still fits. */
 const FONT_SIZE_FRACTION = 0.72;
 
 interface CountdownOverlayProps {

@@ -9,7 +9,7 @@ import { MAX_CLIP_DURATION_MS } from '@/src/sessions/clip-limits';
 import { getLowStorageMessage, RECORDING_FAILED_MESSAGE } from './recording-messages';
 
 /**
- * A recording ends when only this much is left, because Android rejects one that fills the disk. It covers the
+ * The free space at which a recording ends, because Android rejects one that fills the disk. It covers the
  * analysis files and the system's reserve, which Android reports as available.
  */
 const RESERVED_BYTE_COUNT = 300e6;
@@ -83,7 +83,7 @@ export function createRecorderStore(
       await runCountdown(countdownSeconds, stopSignal);
       if (stopSignal.aborted) return 'idle';
 
-      // After the countdown, in which the player can still turn the phone. A refused lock does not block recording.
+      // After the countdown, in which the player can still turn the phone. A rejected lock does not block recording.
       await screenOrientation.lockCurrentOrientation().catch(() => {});
       const video = await controller.recordVideo({
         maxDurationMs: MAX_CLIP_DURATION_MS,

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import type { CameraPermission } from '@/src/services/camera';
 import { useServices } from '@/src/services/services-context';
 
-/** Requests permission on mount, and reads it again on return from Settings. Returns null until the answer. */
+/** Requests permission on mount, and reads it again on return from Settings. Null while the request is pending. */
 export function useCameraPermission(): CameraPermission | null {
   const { appLifecycle, camera } = useServices();
   const [permission, setPermission] = useState<CameraPermission | null>(null);
@@ -13,7 +13,7 @@ export function useCameraPermission(): CameraPermission | null {
     camera.requestPermission().then(setPermission, () => setPermission('camera-denied'));
   }, [camera]);
 
-  // Each system prompt also changes the app state, so the listener is added only after the answer.
+  // Each system prompt also changes the app state, so the listener is added only after a denial.
   useEffect(() => {
     if (!isDenied) return;
     return appLifecycle.subscribe((state) => {

@@ -15,7 +15,7 @@ interface RingArcProps {
   radius: number;
   strokeWidth: number;
   color: string;
-  /** The filled share of the circumference, from 0 to 1. */
+  /** The filled fraction of the circumference, from 0 to 1. */
   fraction: number;
 }
 

@@ -9,7 +9,7 @@ import { MAX_COMPACT_FONT_SCALE, textStyles } from '@/src/theme/typography';
 
 import { ConcentricRings } from './ConcentricRings';
 
-const SIZES = {
+const RING_SIZES = {
   large: { diameter: 158, strokeWidth: 12, textStyle: textStyles.numberLarge },
   medium: { diameter: 76, strokeWidth: 7, textStyle: textStyles.numberMedium },
   small: { diameter: 44, strokeWidth: 4, textStyle: textStyles.bodyStrong },
@@ -17,12 +17,12 @@ const SIZES = {
 
 interface ScoreRingProps {
   score: number | null;
-  size: keyof typeof SIZES;
+  size: keyof typeof RING_SIZES;
   testID?: string;
 }
 
 export function ScoreRing({ score, size, testID }: ScoreRingProps): ReactElement {
-  const { diameter, strokeWidth, textStyle } = SIZES[size];
+  const { diameter, strokeWidth, textStyle } = RING_SIZES[size];
   const color = getScoreColor(score);
 
   return (

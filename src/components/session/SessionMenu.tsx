@@ -24,14 +24,14 @@ export function SessionMenu({
   session: { id, name, slowMotionSuspected },
   onDelete,
 }: SessionMenuProps): ReactElement {
-  const { sheetProps, openSheet, closeSheetThen } = useBottomSheet();
+  const { sheetProps, openSheet, closeSheetAndRun } = useBottomSheet();
   const openVideoSpeedSheet = useOpenVideoSpeedSheet();
-  const chooseVideoSpeed = (): void => closeSheetThen(openVideoSpeedSheet);
+  const chooseVideoSpeed = (): void => closeSheetAndRun(openVideoSpeedSheet);
 
   /** Returns the props of a tile whose route outputs scores, which do not exist until the speed is known. */
   function getOutputTileProps(description: string, href: Href): { description: string; onPress: () => void } {
     if (slowMotionSuspected) return { description: 'Needs the video speed first', onPress: chooseVideoSpeed };
-    return { description, onPress: () => closeSheetThen(() => router.push(href)) };
+    return { description, onPress: () => closeSheetAndRun(() => router.push(href)) };
   }
 
   return (
@@ -58,14 +58,14 @@ export function SessionMenu({
             color={colors.warning}
             title="Compare with…"
             description="See it beside another session"
-            onPress={() => closeSheetThen(() => openComparison(id))}
+            onPress={() => closeSheetAndRun(() => openComparison(id))}
           />
           <ActionTile
             icon="trash"
             color={colors.errorLight}
             title="Delete"
             description="Remove the video and its scores"
-            onPress={() => closeSheetThen(onDelete)}
+            onPress={() => closeSheetAndRun(onDelete)}
           />
         </View>
       </BottomSheet>

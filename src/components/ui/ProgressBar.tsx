@@ -10,7 +10,7 @@ import { durationsMs } from '@/src/theme/motion';
 const FILL_TIMING = { duration: durationsMs.medium, easing: Easing.out(Easing.quad) };
 
 interface ProgressBarProps {
-  /** The filled share, from 0 to 1. */
+  /** The filled fraction, from 0 to 1. */
   fraction: number;
   /** A `#RRGGBB` colour for the fill and its tinted track. */
   color?: string;

@@ -16,7 +16,7 @@ interface TaskProgressProps {
   title: string;
   /** Null until the thumbnail exists. */
   thumbnailUri: string | null;
-  /** The completed share, from 0 to 1. */
+  /** The completed fraction, from 0 to 1. */
   fraction: number;
   /** The current step, such as `Frame 212 of 600`. */
   statusText: string;

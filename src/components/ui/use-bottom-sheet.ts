@@ -8,27 +8,27 @@ export interface BottomSheetController {
    * Closes the sheet and calls `action` once it has left the screen. iOS cannot present a picker, an alert or
    * another sheet from a modal that is being dismissed.
    */
-  closeSheetThen: (action: () => void) => void;
+  closeSheetAndRun: (action: () => void) => void;
 }
 
 export function useBottomSheet(): BottomSheetController {
   const [isVisible, setIsVisible] = useState(false);
-  const pendingAction = useRef<(() => void) | null>(null);
+  const pendingActionRef = useRef<(() => void) | null>(null);
 
-  function closeSheetThen(action: () => void): void {
-    pendingAction.current = action;
+  function closeSheetAndRun(action: () => void): void {
+    pendingActionRef.current = action;
     setIsVisible(false);
   }
 
   function runPendingAction(): void {
-    const action = pendingAction.current;
-    pendingAction.current = null;
+    const action = pendingActionRef.current;
+    pendingActionRef.current = null;
     action?.();
   }
 
   return {
     sheetProps: { isVisible, onClose: () => setIsVisible(false), onDismiss: runPendingAction },
     openSheet: () => setIsVisible(true),
-    closeSheetThen,
+    closeSheetAndRun,
   };
 }

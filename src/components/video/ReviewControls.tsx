@@ -16,7 +16,7 @@ import { PlaybackControls } from './PlaybackControls';
 import { SpeedControl } from './SpeedControl';
 import type { SwingLoop } from './use-swing-loop';
 
-const RATES = [0.25, 0.5, 1];
+const PLAYBACK_RATES = [0.25, 0.5, 1];
 
 interface SwingControlProps {
   playback: PlaybackStore;
@@ -47,7 +47,7 @@ export function ReviewControls({
       <View style={styles.row}>
         <ElapsedTime playback={playback} durationMs={durationMs} />
         <View style={styles.speed}>
-          <SpeedControl playback={playback} rates={RATES} />
+          <SpeedControl playback={playback} rates={PLAYBACK_RATES} />
         </View>
         <CaptionedButton
           icon="repeat"

@@ -5,10 +5,10 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { MIN_TOUCH_TARGET_SIZE } from '@/src/theme/layout';
 
-import { convertTimeToX, convertXToTime, type ScrubberScale, type TimeRange } from './scrubber-scale';
+import { convertTimeToX, convertXToTime, type ScrubberScale } from './scrubber-scale';
 import { ScrubberMarkers, type ScrubberMarker } from './ScrubberMarkers';
 import { ScrubberTrack } from './ScrubberTrack';
-import type { TransportStore } from './transport';
+import type { TimeRange, TransportStore } from './transport';
 
 const DRAG_ACTIVATION_DISTANCE = 4;
 const MARKER_HIT_RADIUS = 14;

@@ -47,7 +47,7 @@ export function SessionVideo({ session }: { session: Session }): ReactElement {
   );
 }
 
-/** False while the check is pending, and when it fails: the player then reports an unreadable file itself. */
+/** False while the check is pending, and when it fails: the video player then reports an unreadable file itself. */
 function useIsFileMissing(path: string): boolean {
   const { fileStorage } = useServices();
   const [isMissing, setIsMissing] = useState(false);

@@ -5,10 +5,9 @@ import type { JointSamples } from '@/src/analysis/joint-samples';
 import { clamp } from '@/src/analysis/series/statistics';
 import { findAdjacentSampleTimeMs, findNearestSampleTimeMs } from '@/src/overlay/timeline';
 
-import type { TimeRange } from './scrubber-scale';
-import type { TransportState } from './transport';
+import type { TimeRange, TransportState } from './transport';
 
-/** Keeps the native conversion from seconds, which rounds down, from landing before a frame's timestamp. */
+/** The native conversion from seconds rounds down, so a seek to an exact timestamp can select the previous frame. */
 const SEEK_OFFSET_MS = 0.5;
 /** The frame step of a video whose samples are unreadable. */
 const DEFAULT_FRAME_DURATION_MS = 1000 / 30;

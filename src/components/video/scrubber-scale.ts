@@ -1,9 +1,6 @@
 import { clamp } from '@/src/analysis/series/statistics';
 
-export interface TimeRange {
-  startMs: number;
-  endMs: number;
-}
+import type { TimeRange } from './transport';
 
 /** Maps a time range onto a scrubber that is `width` points wide. */
 export interface ScrubberScale extends TimeRange {

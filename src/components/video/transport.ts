@@ -1,5 +1,10 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+export interface TimeRange {
+  startMs: number;
+  endMs: number;
+}
+
 /** The state and actions that the playback controls use, for one video or for synchronized videos. */
 export interface TransportState {
   status: 'loading' | 'ready' | 'failed';
