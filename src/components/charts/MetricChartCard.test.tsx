@@ -110,3 +110,16 @@ test("shows the time, the swing and each side's value in the tooltip", async () 
 
   expect(screen.getByTestId('chart-tooltip')).toHaveTextContent(/0:02\.0 · Swing 1.*Left 140°.*Right –/);
 });
+
+test('names the swing with the nearest peak where two windows overlap', async () => {
+  const swings = [
+    createSwing({ index: 0, startMs: 700, peakMs: 1400, endMs: 2000 }),
+    createSwing({ index: 1, startMs: 1700, peakMs: 2400, endMs: 3000 }),
+  ];
+  await renderKneeCard([120, 130, 140, 150, 160], [], swings);
+  layoutChart(CHART_ID);
+
+  tapChart(CHART_ID, 0.55 * CHART_WIDTH);
+
+  expect(screen.getByTestId('chart-tooltip')).toHaveTextContent(/0:02\.0 · Swing 2/);
+});

@@ -4,6 +4,7 @@ import type { Swing } from '@/src/analysis/types';
 import { formatMetric } from '@/src/format/metrics';
 import { formatSwingTitle, getSwingNumber } from '@/src/format/swings';
 import { formatDuration, formatTimestamp } from '@/src/format/time';
+import { findSwingAtTime } from '@/src/overlay/timeline';
 
 import type { ChartModel, Domain, TooltipContent } from './chart-model';
 import type { MetricLine } from './metric-charts';
@@ -98,7 +99,7 @@ function buildTooltip(
   const frameIndex = Math.max(0, findSampleIndex(samples, timeMs));
   const frameTimeMs = getSampleTimeMs(samples, frameIndex);
   const timestamp = formatTimestamp(frameTimeMs);
-  const swing = swings.find(({ startMs, endMs }) => startMs <= frameTimeMs && frameTimeMs <= endMs);
+  const swing = findSwingAtTime(swings, frameTimeMs);
   return {
     x: frameTimeMs,
     title: swing ? `${timestamp} · ${formatSwingTitle(swing)}` : timestamp,
