@@ -1,11 +1,11 @@
-import { File } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 
 import type { ExportRequest, StrokeMediaModule } from '@/modules/stroke-media';
 import type { OverlayRenderer } from '@/src/services/overlay-renderer';
 import { throwIfAborted } from '@/src/services/service-error';
 
-import { writeDisplayListFile } from './display-list-file';
-import { deleteIfExists } from './file-operations';
+import { writeDisplayLists } from './display-list-writer';
+import { deleteIfExists, writeFile } from './file-operations';
 import { convertStrokeMediaError } from './native-errors';
 import { createTemporaryUri } from './temporary-files';
 
@@ -16,7 +16,9 @@ export function createOverlayRenderer(strokeMedia: StrokeMediaModule): OverlayRe
       renderCount += 1;
       const displayListFile = new File(createTemporaryUri(`display-lists-${renderCount}.bin`));
       try {
-        const stringTable = await writeDisplayListFile(displayListFile, displayLists, signal);
+        deleteIfExists(displayListFile);
+        const appendBytes = (bytes: Uint8Array): void => writeFile(displayListFile, bytes, FileMode.Append);
+        const stringTable = await writeDisplayLists(displayLists, appendBytes, signal);
         const request = { videoUri, outputUri, displayListUri: displayListFile.uri, stringTable };
         await runExport(strokeMedia, request, onProgress, signal);
       } catch (error) {
