@@ -6,7 +6,7 @@ import type { ComponentName, Swing } from '@/src/analysis/types';
 import { Icon } from '@/src/components/ui/Icon';
 import { IconBadge } from '@/src/components/ui/IconBadge';
 import { TouchTarget } from '@/src/components/ui/TouchTarget';
-import { openVideoAt } from '@/src/components/video/seek-request';
+import { openVideoAt } from '@/src/components/video/open-video';
 import { formatScore } from '@/src/format/numbers';
 import { COMPONENT_LABELS, getSwingNumber } from '@/src/format/swings';
 import { spacing } from '@/src/theme/layout';

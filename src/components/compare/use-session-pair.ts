@@ -13,11 +13,6 @@ interface SessionPairSelection {
   selectPair: (pair: SessionPair) => void;
 }
 
-/** Opens the Compare tab with `sessionId` on one side. */
-export function openComparison(sessionId: string): void {
-  router.dismissTo({ pathname: '/compare', params: { sessionIds: sessionId } });
-}
-
 /** The selection is stored in the route's comma-separated `sessionIds` parameter. */
 export function useSessionPair(): SessionPairSelection {
   const { sessionIds } = useLocalSearchParams<{ sessionIds?: string | string[] }>();

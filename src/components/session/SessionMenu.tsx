@@ -2,7 +2,7 @@ import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { openComparison } from '@/src/components/compare/use-session-pair';
+import { openComparison } from '@/src/components/compare/open-comparison';
 import { ActionTile } from '@/src/components/ui/ActionTile';
 import { BottomSheet } from '@/src/components/ui/BottomSheet';
 import { IconButton } from '@/src/components/ui/IconButton';

@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, Text, View } from 'react-native';
 
 import { findSwingPhases, listTrackedJoints } from '@/src/analysis/swing-phases';
 import type { Swing } from '@/src/analysis/types';
-import { openVideoAt } from '@/src/components/video/seek-request';
+import { openVideoAt } from '@/src/components/video/open-video';
 import { useSessionSamples } from '@/src/hooks/use-session-data';
 import type { Session } from '@/src/storage/session-schema';
 import { colors } from '@/src/theme/colors';

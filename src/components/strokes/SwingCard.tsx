@@ -6,7 +6,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import type { Swing } from '@/src/analysis/types';
 import { Panel } from '@/src/components/ui/Panel';
 import { TouchTarget } from '@/src/components/ui/TouchTarget';
-import { openVideoAt } from '@/src/components/video/seek-request';
+import { openVideoAt } from '@/src/components/video/open-video';
 import { getSwingNumber } from '@/src/format/swings';
 import type { Session } from '@/src/storage/session-schema';
 import { colors } from '@/src/theme/colors';

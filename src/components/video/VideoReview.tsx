@@ -16,9 +16,9 @@ import { spacing } from '@/src/theme/layout';
 import { CurrentSwingPanel } from './CurrentSwingPanel';
 import { FrameReadout } from './FrameReadout';
 import { ReviewControls } from './ReviewControls';
-import { useSeekRequest } from './seek-request';
 import { SkeletonVideo, type VideoAnalysis } from './SkeletonVideo';
 import { usePlayback } from './use-playback';
+import { useSeekRequest } from './use-seek-request';
 import { useSwingLoop } from './use-swing-loop';
 
 /** A fraction of the window's height that keeps the controls visible below a portrait clip. */

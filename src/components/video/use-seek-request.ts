@@ -1,15 +1,10 @@
-import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 import type { NavigationProp } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
 
 import type { PlaybackStore } from './playback-store';
 
 type VideoParams = { seekMs?: string };
-
-/** Opens the session's Video tab, paused at `timeMs`. */
-export function openVideoAt(sessionId: string, timeMs: number): void {
-  router.navigate({ pathname: '/session/[id]/video', params: { id: sessionId, seekMs: timeMs } });
-}
 
 /** Applies the route's `seekMs` parameter, then clears it so that the same value can be requested again. */
 export function useSeekRequest(playback: PlaybackStore): void {
