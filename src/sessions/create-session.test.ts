@@ -72,3 +72,9 @@ test('deletes a temporary thumbnail that cannot be moved', async () => {
 
   expect(services.fileStorage.temporaryFiles.size).toBe(0);
 });
+
+test('rejects with the original cause when deleting the rejected clip fails', async () => {
+  services.fileStorage.deleteTemporaryFile = () => Promise.reject(new Error('Injected failure'));
+
+  await expect(createSessionFromClip('imported', 999)).rejects.toMatchObject({ code: 'too-short' });
+});

@@ -46,8 +46,11 @@ export async function createSession(
     return await repository.insertSession(await prepareSession(context, id, videoPath, details));
   } catch (error) {
     if (details.source === 'imported' || error instanceof ClipError) {
-      await fileStorage.deleteTemporaryFile(video.uri);
-      await fileStorage.deletePath(getSessionDirectory(id));
+      // A failed deletion must not replace `error`.
+      await Promise.allSettled([
+        fileStorage.deleteTemporaryFile(video.uri),
+        fileStorage.deletePath(getSessionDirectory(id)),
+      ]);
     }
     throw error;
   }
