@@ -7,12 +7,11 @@ import { textStyles } from '@/src/theme/typography';
 
 interface LoadingStateProps {
   message: string;
-  testID?: string;
 }
 
-export function LoadingState({ message, testID }: LoadingStateProps): ReactElement {
+export function LoadingState({ message }: LoadingStateProps): ReactElement {
   return (
-    <View accessible aria-busy style={styles.container} testID={testID}>
+    <View accessible aria-busy style={styles.container}>
       <ActivityIndicator size="large" color={colors.primary} />
       <Text style={styles.message}>{message}</Text>
     </View>
