@@ -10,7 +10,7 @@ export function summarizeSession(
   swings: readonly Swing[],
   metrics: FrameMetrics,
 ): Omit<SessionSummary, 'slowMotionFactor' | 'slowMotionSuspected'> {
-  const includedSwings = swings.filter((swing) => !swing.excluded);
+  const includedSwings = listIncludedSwings(swings);
   const gradedSwings = includedSwings.filter((swing) => swing.graded);
   const computeSwingMedian = (getValue: (swing: Swing) => number | null | undefined): number | null =>
     toNullable(computeMedian(gradedSwings.map((swing) => getValue(swing) ?? NaN)));
@@ -33,4 +33,8 @@ export function summarizeSession(
     gradedSwingCount: gradedSwings.length,
     coaching: buildCoaching(componentMedians),
   };
+}
+
+export function listIncludedSwings(swings: readonly Swing[]): Swing[] {
+  return swings.filter((swing) => !swing.excluded);
 }

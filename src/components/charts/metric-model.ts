@@ -1,5 +1,6 @@
 import { getMetricValue, type SessionSamples } from '@/src/analysis/frame-samples';
 import { findSampleIndex, getSampleTimeMs } from '@/src/analysis/joint-samples';
+import { listIncludedSwings } from '@/src/analysis/session-summary';
 import type { Swing } from '@/src/analysis/types';
 import { formatMetric } from '@/src/format/metrics';
 import { formatSwingTitle, getSwingNumber } from '@/src/format/swings';
@@ -37,7 +38,7 @@ export function buildChartTimeline(
     samples,
     timesMs: new Float32Array(samples.frameCount).map((_, index) => getSampleTimeMs(samples, index)),
     durationMs,
-    swings: swings.filter((swing) => !swing.excluded),
+    swings: listIncludedSwings(swings),
   };
 }
 

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { listIncludedSwings } from '@/src/analysis/session-summary';
 import { SessionDataError } from '@/src/components/recovery/SessionDataError';
 import { ActionButton } from '@/src/components/ui/ActionButton';
 import { EmptyState } from '@/src/components/ui/EmptyState';
@@ -80,6 +81,6 @@ function useSwingSource(session: Session): Resource<SwingSource> {
   const swings = useSwings(session);
   if (samples.status !== 'ready') return samples;
   if (swings.status !== 'ready') return swings;
-  const includedSwings = swings.value.filter((swing) => !swing.excluded);
+  const includedSwings = listIncludedSwings(swings.value);
   return { status: 'ready', value: { session, samples: samples.value, swings: includedSwings } };
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
+import { listIncludedSwings } from '@/src/analysis/session-summary';
 import { SessionDataError } from '@/src/components/recovery/SessionDataError';
 import { useTabContentStyle } from '@/src/components/session/use-tab-content-style';
 import { ActionButton } from '@/src/components/ui/ActionButton';
@@ -41,7 +42,7 @@ export function VideoReview({ session, analysis, failureCause, onRetry }: VideoR
     samples: analysis?.samples ?? null,
   });
   useSeekRequest(playback);
-  const swings = analysis?.swings.filter((swing) => !swing.excluded) ?? [];
+  const swings = listIncludedSwings(analysis?.swings ?? []);
   const loop = useSwingLoop(playback, swings);
   const hasFailed = useStore(playback, ({ status }) => status === 'failed');
   const windowSize = useWindowDimensions();
