@@ -48,7 +48,7 @@ test('returns to Home and stores nothing after Discard', async () => {
   expect(listStoredData(services)).toEqual([]);
 });
 
-test('tells the player when Discard fails', async () => {
+test('reports a failed Discard', async () => {
   const services = await renderFailedAnalysis('no-person');
   const writeError = new Error('Injected write failure');
   jest.spyOn(services.keyValueStorage, 'setItem').mockRejectedValue(writeError);

@@ -1,11 +1,12 @@
 import * as Haptics from 'expo-haptics';
-import { router } from 'expo-router';
-import { act, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { createFakeServices } from '@/test/fakes/fake-services';
 import { generateSampleTrack } from '@/test/fixtures/sample-track';
+import { deferConfirmation, delayEstimates, ESTIMATE_DELAY_MS } from '@/test/support/pending-calls';
 import {
   advanceTime,
+  navigateBack,
   pressButton,
   relaunchApp,
   renderApp,
@@ -16,22 +17,15 @@ import { listStoredData } from '@/test/support/stored-data';
 
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), notificationAsync: jest.fn() }));
 
-const FRAME_LATENCY_MS = 100;
 const sampleTrack = generateSampleTrack();
 
 /** Stops after frame 90 of 600, when part of the sample file has been written. */
 async function renderRunningAnalysis() {
   const services = createFakeServices();
-  const { estimate } = services.poseEstimator;
-  const delayedEstimate = jest
-    .spyOn(services.poseEstimator, 'estimate')
-    .mockImplementation(async (frameUri, tMs) => {
-      await new Promise((resolve) => setTimeout(resolve, FRAME_LATENCY_MS));
-      return estimate(frameUri, tMs);
-    });
+  const delayedEstimate = delayEstimates(services);
   await renderApp(services);
   await startImport(services, sampleTrack);
-  await advanceTime(90 * FRAME_LATENCY_MS);
+  await advanceTime(90 * ESTIMATE_DELAY_MS);
 
   async function completeAnalysis() {
     delayedEstimate.mockRestore();
@@ -41,8 +35,8 @@ async function renderRunningAnalysis() {
 }
 
 async function pressSystemBack() {
-  act(() => router.back());
-  await advanceTime(FRAME_LATENCY_MS);
+  await navigateBack();
+  await advanceTime(ESTIMATE_DELAY_MS);
 }
 
 test('shows progress by processed frames', async () => {
@@ -68,7 +62,7 @@ test('returns to Home and stores nothing after Cancel', async () => {
   const { services } = await renderRunningAnalysis();
 
   await pressButton('Cancel');
-  await advanceTime(FRAME_LATENCY_MS);
+  await advanceTime(ESTIMATE_DELAY_MS);
 
   expect(screen.getByTestId('empty-home')).toBeOnTheScreen();
   expect(listStoredData(services)).toEqual([]);
@@ -95,11 +89,7 @@ test('discards the session when the player confirms back navigation', async () =
 
 test('keeps a session that completes while the confirmation is open', async () => {
   const { services, completeAnalysis } = await renderRunningAnalysis();
-  let confirmDiscard = () => {};
-  services.systemDialogs.confirmDestructiveAction = () =>
-    new Promise((resolve) => {
-      confirmDiscard = () => resolve(true);
-    });
+  const confirmDiscard = deferConfirmation(services);
   await pressSystemBack();
   await completeAnalysis();
 

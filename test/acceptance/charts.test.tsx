@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { screen, within } from 'expo-router/testing-library';
 
 import type { PoseTrack } from '@/src/analysis/pose-track';
 import { colors } from '@/src/theme/colors';
@@ -8,7 +8,9 @@ import { generateSampleTrack } from '@/test/fixtures/sample-track';
 import { createSwing } from '@/test/fixtures/swings';
 import { removeJoints } from '@/test/fixtures/track-transforms';
 import { getBandRects, getLineSubpaths, layoutChart } from '@/test/support/chart-queries';
-import { importClip, renderApp } from '@/test/support/render-app';
+import { renderApp } from '@/test/support/render-app';
+import { renderImportedClip } from '@/test/support/render-session';
+import { selectTab } from '@/test/support/select-tab';
 import { storeSession } from '@/test/support/store-session';
 
 const CHART_ID = 'wrist-speed-chart';
@@ -17,10 +19,8 @@ const RIGHT_COLOR = componentColors.handSpeed;
 const sampleTrack = generateSampleTrack();
 
 async function openCharts(track: PoseTrack) {
-  const services = createFakeServices();
-  await renderApp(services);
-  await importClip(services, track);
-  fireEvent.press(screen.getByRole('tab', { name: 'Charts' }));
+  await renderImportedClip(track);
+  await selectTab('Charts');
   await screen.findByTestId(CHART_ID);
   layoutChart(CHART_ID);
 }

@@ -7,6 +7,7 @@ import type { Session } from '@/src/storage/session-schema';
 import { createFakeServices, type FakeServices } from '@/test/fakes/fake-services';
 import { createSwing, createUngradedSwing } from '@/test/fixtures/swings';
 import { advanceTime, pressButton, renderApp } from '@/test/support/render-app';
+import { selectTab } from '@/test/support/select-tab';
 import { storeSession } from '@/test/support/store-session';
 
 let services: FakeServices;
@@ -126,9 +127,8 @@ describe('selection', () => {
     await renderApp(services, '/compare');
     await pickSession('Before', 'Day 1');
 
-    fireEvent.press(screen.getByRole('tab', { name: 'Home' }));
-    fireEvent.press(screen.getByRole('tab', { name: 'Compare' }));
-    await advanceTime(0);
+    await selectTab('Home');
+    await selectTab('Compare');
 
     expect(getSelectedNames()).toEqual(['Day 1', 'Day 3']);
   });
@@ -153,7 +153,7 @@ describe('selection', () => {
     expect(getSelectedNames()).toEqual(['Day 1', 'Day 3']);
   });
 
-  test('replaces a deleted selection and says so', async () => {
+  test('replaces a deleted selection and shows a notice', async () => {
     const [oldestSession] = await storeDatedSessions(3);
     await renderApp(services, '/compare');
     await pickSession('Before', 'Day 1');

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { createFakeServices } from '@/test/fakes/fake-services';
 import { pressButton, renderApp } from '@/test/support/render-app';
@@ -16,7 +16,7 @@ describe('acceptance check 1: empty start', () => {
   test('shows an empty Library after a fresh install', async () => {
     await renderApp(createFakeServices());
 
-    fireEvent.press(screen.getByRole('tab', { name: 'Library' }));
+    await selectTab('Library');
 
     expect(await screen.findByText('No sessions yet')).toBeOnTheScreen();
     expect(screen.queryByTestId('session-list-item')).toBeNull();
@@ -56,7 +56,7 @@ test('loads the library again after a failed read', async () => {
   expect(screen.getByTestId('empty-home')).toBeOnTheScreen();
 });
 
-test('leads from an unknown link to Home', async () => {
+test('navigates from an unknown link to Home', async () => {
   await renderApp(createFakeServices(), '/unknown');
 
   await pressButton('Go to Home');

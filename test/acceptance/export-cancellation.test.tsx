@@ -1,33 +1,32 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
-import { parseKeysOfKind } from '@/src/storage/storage-layout';
-import { createFakeServices, type FakeServices } from '@/test/fakes/fake-services';
-import { generatePlayerTrack } from '@/test/fixtures/player-track';
+import type { Session } from '@/src/storage/session-schema';
+import type { FakeServices } from '@/test/fakes/fake-services';
+import { SINGLE_SWING_TRACK } from '@/test/support/device-sessions';
 import { advanceRender, startExport } from '@/test/support/export-actions';
-import { importClip, pressButton, renderApp } from '@/test/support/render-app';
+import { navigateBack, pressButton } from '@/test/support/render-app';
+import { renderAnalyzedClip } from '@/test/support/render-session';
 
 let services: FakeServices;
+let session: Session;
 
 beforeEach(async () => {
-  services = createFakeServices();
-  await renderApp(services);
-  await importClip(services, generatePlayerTrack());
+  ({ services, session } = await renderAnalyzedClip(SINGLE_SWING_TRACK));
   await startExport();
   await advanceRender(0.5);
 });
 
 /** Opens the session above the export screen, as a deep link does, and deletes it there. */
 async function deleteSession() {
-  const [{ sessionId }] = parseKeysOfKind(await services.keyValueStorage.getAllKeys(), 'session');
-  await act(async () => router.push(`/session/${sessionId}`));
+  await act(async () => router.push(`/session/${session.id}`));
   await pressButton('Session menu');
   await pressButton('Delete');
 }
 
 describe.each([
   ['Cancel', () => pressButton('Cancel')],
-  ['back navigation', () => act(async () => router.back())],
+  ['back navigation', navigateBack],
   ['deleting the session', deleteSession],
 ])('%s during rendering', (_name, cancelExport) => {
   beforeEach(async () => {

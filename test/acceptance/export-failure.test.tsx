@@ -1,22 +1,20 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { ServiceError } from '@/src/services/service-error';
-import { getSamplePath, getVideoPath, parseKeysOfKind } from '@/src/storage/storage-layout';
-import { createFakeServices, type FakeServices } from '@/test/fakes/fake-services';
-import { generatePlayerTrack } from '@/test/fixtures/player-track';
+import type { Session } from '@/src/storage/session-schema';
+import { getSamplePath } from '@/src/storage/storage-layout';
+import type { FakeServices } from '@/test/fakes/fake-services';
+import { SINGLE_SWING_TRACK } from '@/test/support/device-sessions';
 import { advanceRender, runExport, startExport } from '@/test/support/export-actions';
-import { importClip, pressButton, renderApp } from '@/test/support/render-app';
+import { pressButton, pressTwice } from '@/test/support/render-app';
+import { renderAnalyzedClip } from '@/test/support/render-session';
 
 const STORAGE_TITLE = 'Not enough storage for this video';
-const track = generatePlayerTrack();
 let services: FakeServices;
-let sessionId: string;
+let session: Session;
 
 beforeEach(async () => {
-  services = createFakeServices();
-  await renderApp(services);
-  await importClip(services, track);
-  [{ sessionId }] = parseKeysOfKind(await services.keyValueStorage.getAllKeys(), 'session');
+  ({ services, session } = await renderAnalyzedClip(SINGLE_SWING_TRACK));
 });
 
 /** Every failure shows its title, saves nothing and leaves no temporary file. */
@@ -59,10 +57,7 @@ describe('Photos permission denied', () => {
     const renderVideo = jest.spyOn(services.overlayRenderer, 'renderVideo');
     const retryButton = screen.getByRole('button', { name: 'Try again' });
 
-    await act(async () => {
-      fireEvent.press(retryButton);
-      fireEvent.press(retryButton);
-    });
+    await pressTwice(retryButton);
     await advanceRender();
 
     expect(renderVideo).toHaveBeenCalledTimes(1);
@@ -121,24 +116,30 @@ describe('backgrounding', () => {
     expect(services.photoLibrary.savedVideoUris).toHaveLength(1);
   });
 
-  test('saves a render that the system lets finish', async () => {
+  test('saves a render that completes in the background', async () => {
     await runBackgroundedExport();
 
     expect(services.photoLibrary.savedVideoUris).toHaveLength(1);
   });
 });
 
-test('names a missing video file, and offers no retry', async () => {
-  await services.fileStorage.deletePath(getVideoPath(sessionId, 'clip.mp4'));
+describe('a missing video file', () => {
+  beforeEach(async () => {
+    await services.fileStorage.deletePath(session.videoPath);
+    await startExport();
+  });
 
-  await startExport();
+  test('is reported', () => {
+    expectFailure("This session's video is missing");
+  });
 
-  expectFailure("This session's video is missing");
-  expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+  test('offers no retry', () => {
+    expect(screen.getByTestId('export-failed')).not.toHaveTextContent(/Try again/);
+  });
 });
 
 test('names a corrupt sample file', async () => {
-  await services.fileStorage.writeBytes(getSamplePath(sessionId), new Uint8Array(3));
+  await services.fileStorage.writeBytes(getSamplePath(session.id), new Uint8Array(3));
 
   await startExport();
 

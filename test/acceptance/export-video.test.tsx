@@ -1,6 +1,6 @@
 import * as Haptics from 'expo-haptics';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
 import appConfig from '@/app.json';
@@ -8,8 +8,9 @@ import { analyzeTrack } from '@/src/analysis/analyze-track';
 import { photoLibrary } from '@/src/platform/photo-library';
 import { createFakeServices, type FakeServices } from '@/test/fakes/fake-services';
 import { generatePlayerTrack } from '@/test/fixtures/player-track';
+import { createDeviceWithClips } from '@/test/support/device-sessions';
 import { advanceRender, runExport, startExport } from '@/test/support/export-actions';
-import { importClip, pressButton, renderApp } from '@/test/support/render-app';
+import { importClip, pressButton, pressTwice, renderApp } from '@/test/support/render-app';
 
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), notificationAsync: jest.fn() }));
 // These tests run the phone's photo library adapter. The mock has no read API, so a call to one fails them.
@@ -21,15 +22,18 @@ const track = generatePlayerTrack();
 const [swing] = analyzeTrack(track).swings;
 let services: FakeServices;
 
-beforeEach(async () => {
+beforeEach(() => {
   createAsset.mockReset();
   requestPermissions.mockReset().mockResolvedValue({ granted: true });
   // The last Android API level that has a permission request.
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(29);
-  services = createFakeServices();
-  await renderApp({ ...services, photoLibrary });
-  await importClip(services, track);
 });
+
+async function renderAnalyzedSession() {
+  const device = await createDeviceWithClips([track]);
+  services = device.services;
+  await renderApp({ ...services, photoLibrary }, `/session/${device.sessions[0].id}`);
+}
 
 function getRenderedPrimitives(timeMs: number) {
   const [{ displayLists }] = services.overlayRenderer.completedRenders;
@@ -43,6 +47,12 @@ function getRenderedText(timeMs: number) {
 }
 
 describe('acceptance check 7: export', () => {
+  beforeEach(async () => {
+    services = createFakeServices();
+    await renderApp({ ...services, photoLibrary });
+    await importClip(services, track);
+  });
+
   test('adds the rendered MP4 to Photos while the file exists', async () => {
     createAsset.mockImplementation((uri) => ({ uri, exists: services.fileStorage.temporaryFiles.has(uri) }));
 
@@ -107,6 +117,8 @@ describe('acceptance check 7: export', () => {
 });
 
 describe('progress', () => {
+  beforeEach(renderAnalyzedSession);
+
   test('shows the rendered percentage and time', async () => {
     await startExport();
     await advanceRender(0.5);
@@ -128,10 +140,7 @@ describe('progress', () => {
     await pressButton('Session menu');
     const exportButton = screen.getByRole('button', { name: 'Export video' });
 
-    await act(async () => {
-      fireEvent.press(exportButton);
-      fireEvent.press(exportButton);
-    });
+    await pressTwice(exportButton);
     await advanceRender(2);
 
     expect(createAsset).toHaveBeenCalledTimes(1);
@@ -140,6 +149,8 @@ describe('progress', () => {
 });
 
 describe('success', () => {
+  beforeEach(renderAnalyzedSession);
+
   test('plays one success haptic', async () => {
     jest.mocked(Haptics.notificationAsync).mockClear();
 

@@ -4,7 +4,7 @@ import { colors } from '@/src/theme/colors';
 import { createFakeServices, type FakeServices } from '@/test/fakes/fake-services';
 import { createSwing, createUngradedSwing } from '@/test/fixtures/swings';
 import { countDots, layoutChart } from '@/test/support/chart-queries';
-import { pressButton, renderApp } from '@/test/support/render-app';
+import { listSessionNames, pressButton, renderApp } from '@/test/support/render-app';
 import { storeDailySessions } from '@/test/support/store-daily-sessions';
 import { storeSession } from '@/test/support/store-session';
 import { listStoredData } from '@/test/support/stored-data';
@@ -145,8 +145,7 @@ test('lists the last five sessions, newest first', async () => {
 
   await renderApp(services);
 
-  const sessionNames = screen.getAllByText(/^Session \d$/).map((text) => text.props.children);
-  expect(sessionNames).toEqual(['Session 6', 'Session 5', 'Session 4', 'Session 3', 'Session 2']);
+  expect(listSessionNames()).toEqual(['Session 6', 'Session 5', 'Session 4', 'Session 3', 'Session 2']);
 });
 
 test.each([

@@ -1,34 +1,29 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { createFakeServices } from '@/test/fakes/fake-services';
 import { generateSampleTrack } from '@/test/fixtures/sample-track';
-import { importClip, pressButton, relaunchApp, renderApp } from '@/test/support/render-app';
+import { importClip, listSessionNames, pressButton, relaunchApp, renderApp } from '@/test/support/render-app';
+import { renderImportedClip } from '@/test/support/render-session';
+import { selectTab } from '@/test/support/select-tab';
 
 const sampleTrack = generateSampleTrack();
 
-async function renderImportedSession() {
-  const services = createFakeServices();
-  await renderApp(services);
-  await importClip(services, sampleTrack);
-  return services;
-}
-
 async function expectFourGradedGroundstrokes() {
   expect(await screen.findByText('4 of 4 swings graded')).toBeOnTheScreen();
-  fireEvent.press(screen.getByRole('tab', { name: 'Strokes' }));
+  await selectTab('Strokes');
   expect(await screen.findAllByText(/^Groundstroke · /)).toHaveLength(4);
 }
 
 describe('acceptance check 2: import and analyse', () => {
   test('opens a session with four graded groundstrokes after importing the sample clip', async () => {
-    await renderImportedSession();
+    await renderImportedClip(sampleTrack);
 
     await expectFourGradedGroundstrokes();
   });
 });
 
 test('reopens the session after a relaunch without estimating poses again', async () => {
-  const services = await renderImportedSession();
+  const services = await renderImportedClip(sampleTrack);
   const estimate = jest.spyOn(services.poseEstimator, 'estimate');
 
   await relaunchApp(services);
@@ -39,7 +34,7 @@ test('reopens the session after a relaunch without estimating poses again', asyn
 });
 
 test('goes back from a new session to Home, which lists it', async () => {
-  await renderImportedSession();
+  await renderImportedClip(sampleTrack);
 
   await pressButton('Back');
 
@@ -48,14 +43,13 @@ test('goes back from a new session to Home, which lists it', async () => {
 });
 
 test('lists the newest session first', async () => {
-  const services = await renderImportedSession();
+  const services = await renderImportedClip(sampleTrack);
   await pressButton('Back');
 
   await importClip(services, sampleTrack);
   await pressButton('Back');
 
-  const sessionNames = screen.getAllByText(/^Session \d$/).map((text) => text.props.children);
-  expect(sessionNames).toEqual(['Session 2', 'Session 1']);
+  expect(listSessionNames()).toEqual(['Session 2', 'Session 1']);
 });
 
 test('stays on Home when the player dismisses the picker', async () => {

@@ -4,7 +4,15 @@ import { getSessionKey } from '@/src/storage/storage-layout';
 import { createFakeServices, type FakeServices } from '@/test/fakes/fake-services';
 import { generateSampleTrack } from '@/test/fixtures/sample-track';
 import { createSwing, createUngradedSwing } from '@/test/fixtures/swings';
-import { advanceTime, importClip, pressButton, relaunchApp, renderApp } from '@/test/support/render-app';
+import {
+  advanceTime,
+  importClip,
+  listSessionNames,
+  pressButton,
+  relaunchApp,
+  renderApp,
+} from '@/test/support/render-app';
+import { selectTab } from '@/test/support/select-tab';
 import { storeDailySessions } from '@/test/support/store-daily-sessions';
 import { storeSession } from '@/test/support/store-session';
 import { listStoredData } from '@/test/support/stored-data';
@@ -14,10 +22,6 @@ let services: FakeServices;
 beforeEach(() => {
   services = createFakeServices();
 });
-
-function listSessionNames() {
-  return screen.queryAllByText(/^Session \d+$/).map((text) => text.props.children);
-}
 
 async function deleteFirstRow() {
   fireEvent.press(screen.getAllByTestId('delete-swipe-action', { includeHiddenElements: true })[0]);
@@ -40,7 +44,7 @@ describe('acceptance check 11: delete', () => {
     await pressButton('See all sessions');
 
     await deleteFirstRow();
-    fireEvent.press(screen.getByRole('tab', { name: 'Home' }));
+    await selectTab('Home');
 
     expect(
       await screen.findByLabelText(/oldest first: 50 on 1 Jan 2027, 60 on 2 Jan 2027$/),

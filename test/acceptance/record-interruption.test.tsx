@@ -1,10 +1,16 @@
-import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
 import { createFakeAppLifecycle } from '@/test/fakes/fake-app-lifecycle';
 import { createFakeServices, type FakeServices } from '@/test/fakes/fake-services';
+import { deferConfirmation } from '@/test/support/pending-calls';
 import { openRecord, readStoredSessions, setAppState, startRecording } from '@/test/support/record-actions';
-import { advanceTime, pressButton, relaunchApp, waitForSessionScreen } from '@/test/support/render-app';
+import {
+  advanceTime,
+  navigateBack,
+  pressButton,
+  relaunchApp,
+  waitForSessionScreen,
+} from '@/test/support/render-app';
 import { listStoredData } from '@/test/support/stored-data';
 
 let services: FakeServices;
@@ -64,7 +70,7 @@ describe.each(['inactive', 'background'] as const)('a recording interrupted by a
 
 describe.each([
   ['Close', () => pressButton('Close')],
-  ['back navigation', () => act(async () => router.back())],
+  ['back navigation', navigateBack],
 ])('%s', (_trigger, leaveScreen) => {
   test('needs no confirmation before a recording', async () => {
     await openRecord(services);
@@ -96,11 +102,7 @@ describe.each([
 });
 
 test('keeps a recording that ends while the confirmation is open', async () => {
-  let confirmDiscard = () => {};
-  services.systemDialogs.confirmDestructiveAction = () =>
-    new Promise((resolve) => {
-      confirmDiscard = () => resolve(true);
-    });
+  const confirmDiscard = deferConfirmation(services);
   await startRecording(services);
   await pressButton('Close');
   services.camera.interruptRecording();

@@ -14,10 +14,15 @@ beforeEach(() => {
 });
 
 describe('preview', () => {
-  test('shows the outline guide and the tips', async () => {
+  test('shows the outline guide', async () => {
     await openRecord(services);
 
     expect(screen.getByTestId('body-outline', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  test('shows the filming tips', async () => {
+    await openRecord(services);
+
     expect(screen.getByTestId('record-screen')).toHaveTextContent(/Film from the side/);
   });
 
@@ -80,6 +85,7 @@ describe('full-body warning', () => {
   test.each(['full-body', 'unavailable'] as const)('clears when a check returns %s', async (result) => {
     await openRecord(services);
     await advanceTime(2000);
+    expect(queryWarning()).toBeOnTheScreen();
 
     services.camera.fullBodyCheck = result;
     await advanceTime(500);

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
 
 import type { Session } from '@/src/storage/session-schema';
@@ -19,11 +18,9 @@ beforeEach(async () => {
 });
 
 test('"Export video" pushes the export route', async () => {
-  const pushRoute = jest.spyOn(router, 'push').mockImplementationOnce(() => {});
-
   await pressButton('Export video');
 
-  expect(pushRoute).toHaveBeenCalledWith(`/export/${session.id}`);
+  expect(screen).toHavePathname(`/export/${session.id}`);
 });
 
 test('a confirmed deletion removes the stored data', async () => {

@@ -1,12 +1,12 @@
-import { router } from 'expo-router';
-import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { screen, within } from 'expo-router/testing-library';
 
 import type { Swing } from '@/src/analysis/types';
 import type { Session } from '@/src/storage/session-schema';
 import { getSessionKey, getSwingsKey } from '@/src/storage/storage-layout';
 import { createFakeServices, type FakeServices } from '@/test/fakes/fake-services';
 import { createSwing, createUngradedSwing } from '@/test/fixtures/swings';
-import { advanceTime, pressButton, renderApp } from '@/test/support/render-app';
+import { navigateBack, pressButton, renderApp } from '@/test/support/render-app';
+import { selectTab } from '@/test/support/select-tab';
 import { storeSession } from '@/test/support/store-session';
 
 let services: FakeServices;
@@ -19,11 +19,6 @@ async function openSession(swings: Swing[], overrides: Partial<Session> = {}) {
   const session = await storeSession(services, swings, overrides);
   await renderApp(services, `/session/${session.id}`);
   return session;
-}
-
-async function selectTab(name: string) {
-  fireEvent.press(screen.getByRole('tab', { name }));
-  await advanceTime(0);
 }
 
 describe('Overview', () => {
@@ -134,7 +129,7 @@ describe('navigation', () => {
     await openSession([createSwing()]);
     await selectTab('Strokes');
 
-    act(() => router.back());
+    await navigateBack();
 
     expect(screen).toHavePathname('/');
   });

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { COMPONENT_WEIGHTS, SCORING_CURVES } from '@/src/analysis/scoring/curves';
 import { createFakeServices, type FakeServices } from '@/test/fakes/fake-services';
-import { advanceTime, pressButton, relaunchApp, renderApp } from '@/test/support/render-app';
+import { pressButton, relaunchApp, renderApp, selectRadio } from '@/test/support/render-app';
 import { storeDailySessions } from '@/test/support/store-daily-sessions';
 
 let services: FakeServices;
@@ -11,14 +11,9 @@ beforeEach(() => {
   services = createFakeServices();
 });
 
-async function selectHittingArm(name: string) {
-  fireEvent.press(screen.getByRole('radio', { name }));
-  await advanceTime(0);
-}
-
 test('keeps the hitting arm after a relaunch', async () => {
   await renderApp(services, '/settings');
-  await selectHittingArm('Left');
+  await selectRadio('Left');
 
   await relaunchApp(services, '/settings');
 
@@ -29,17 +24,19 @@ test('reports a failed save and keeps the previous hitting arm', async () => {
   await renderApp(services, '/settings');
   jest.spyOn(services.keyValueStorage, 'setItem').mockRejectedValue(new Error('Injected write failure'));
 
-  await selectHittingArm('Left');
+  await selectRadio('Left');
 
   expect(services.systemDialogs.messages).toMatchObject([{ title: "Couldn't save your hitting arm" }]);
   expect(screen.getByRole('radio', { name: 'Auto' })).toBeChecked();
 });
 
-test('shows the filming tips and the privacy statement', async () => {
+test.each([
+  ['filming tips', 'Film from the side'],
+  ['privacy statement', 'Everything stays on this phone'],
+])('shows the %s', async (_section, expectedText) => {
   await renderApp(services, '/settings');
 
-  expect(screen.getByText('Film from the side')).toBeOnTheScreen();
-  expect(screen.getByText('Everything stays on this phone')).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('shows the total size of the session files', async () => {

@@ -1,28 +1,29 @@
-import { router } from 'expo-router';
-import { act, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { analyzeTrack } from '@/src/analysis/analyze-track';
 import type { PoseTrack } from '@/src/analysis/pose-track';
 import { generatePlayerTrack } from '@/test/fixtures/player-track';
 import { generateSampleTrack } from '@/test/fixtures/sample-track';
 import { removePlayer } from '@/test/fixtures/track-transforms';
-import { advanceTime, pressButton } from '@/test/support/render-app';
+import { advanceTime, navigateBack, pressButton } from '@/test/support/render-app';
+import { renderAnalyzedClip, renderImportedClip } from '@/test/support/render-session';
 import { selectTab } from '@/test/support/select-tab';
 import {
+  createJointMatcher,
   dragScrubber,
+  getPositionMs,
   getSkeletonPoints,
-  getVideoPlayer,
   loadVideo,
-  renderImportedClip,
+  renderLoadedVideo,
 } from '@/test/support/video-actions';
 
 const sampleTrack = generateSampleTrack();
 const thirdPeakMs = analyzeTrack(sampleTrack).swings[2].peakMs;
 
-async function openVideo(track: PoseTrack) {
-  await renderImportedClip(track);
+async function importSampleAndLoadVideo() {
+  await renderImportedClip(sampleTrack);
   await selectTab('Video');
-  await loadVideo(track.durationMs);
+  await loadVideo(sampleTrack.durationMs);
 }
 
 async function pressThirdSwing() {
@@ -31,13 +32,12 @@ async function pressThirdSwing() {
 }
 
 function expectWristDrawnAt(track: PoseTrack, timeMs: number) {
-  const { x, y } = track.frames.find(({ tMs }) => tMs === timeMs)!.people[0].joints.rightWrist!;
-  expect(getSkeletonPoints()).toContainEqual({ x: expect.closeTo(x), y: expect.closeTo(y) });
+  expect(getSkeletonPoints()).toContainEqual(createJointMatcher(track, 'rightWrist', timeMs));
 }
 
 describe('acceptance check 4: skeleton playback', () => {
   test('tracks the player while the video plays', async () => {
-    await openVideo(sampleTrack);
+    await importSampleAndLoadVideo();
     await pressButton('Play');
 
     await advanceTime(2720);
@@ -54,44 +54,44 @@ describe('acceptance check 4: skeleton playback', () => {
     await loadVideo(sampleTrack.durationMs);
 
     expect(screen.getByRole('tab', { name: 'Video' })).toBeSelected();
-    expect(Math.floor(getVideoPlayer().positionMs)).toBe(thirdPeakMs);
+    expect(getPositionMs()).toBe(thirdPeakMs);
     expectWristDrawnAt(sampleTrack, thirdPeakMs);
   });
 
   test('seeks again on a second press of the same swing', async () => {
-    await openVideo(sampleTrack);
+    await importSampleAndLoadVideo();
     await pressThirdSwing();
     await dragScrubber(0.1);
 
     await pressThirdSwing();
 
-    expect(Math.floor(getVideoPlayer().positionMs)).toBe(thirdPeakMs);
+    expect(getPositionMs()).toBe(thirdPeakMs);
   });
 });
 
 test('does not repeat the seek when the Video tab is selected again', async () => {
-  await openVideo(sampleTrack);
+  await renderLoadedVideo(sampleTrack);
   await pressThirdSwing();
   await dragScrubber(0.1);
 
   await selectTab('Overview');
   await selectTab('Video');
 
-  expect(Math.floor(getVideoPlayer().positionMs)).toBe(2000);
+  expect(getPositionMs()).toBe(2000);
 });
 
 test('leaves the session on back navigation after a seek', async () => {
-  await renderImportedClip(sampleTrack);
+  await renderAnalyzedClip(sampleTrack);
   await pressThirdSwing();
 
-  await act(async () => router.back());
+  await navigateBack();
 
   expect(screen).toHavePathname('/');
 });
 
 test('tracks the player while scrubbing a portrait clip', async () => {
   const track = generatePlayerTrack({ width: 720, height: 1280, durationMs: 4000 });
-  await openVideo(track);
+  await renderLoadedVideo(track);
 
   await dragScrubber(0.5);
 
@@ -99,7 +99,7 @@ test('tracks the player while scrubbing a portrait clip', async () => {
 });
 
 test('draws no skeleton where the player is out of the frame', async () => {
-  await openVideo(removePlayer(generatePlayerTrack({ durationMs: 4000 }), { startMs: 3000 }));
+  await renderLoadedVideo(removePlayer(generatePlayerTrack({ durationMs: 4000 }), { startMs: 3000 }));
 
   await dragScrubber(0.9);
 

@@ -3,8 +3,8 @@ import { screen, within } from 'expo-router/testing-library';
 import { generateSampleTrack, SAMPLE_PEAK_TIMES_MS } from '@/test/fixtures/sample-track';
 import { removePlayer } from '@/test/fixtures/track-transforms';
 import { pressButton } from '@/test/support/render-app';
+import { renderImportedClip } from '@/test/support/render-session';
 import { selectTab } from '@/test/support/select-tab';
-import { renderImportedClip } from '@/test/support/video-actions';
 
 const THIRD_PEAK_MS = SAMPLE_PEAK_TIMES_MS[2];
 const track = removePlayer(generateSampleTrack(), {

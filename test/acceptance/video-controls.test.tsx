@@ -6,13 +6,13 @@ import { analyzeTrack } from '@/src/analysis/analyze-track';
 import { getScoreColor } from '@/src/theme/score-colors';
 import { generatePlayerTrack } from '@/test/fixtures/player-track';
 import { removePlayer } from '@/test/fixtures/track-transforms';
-import { advanceTime, pressButton } from '@/test/support/render-app';
+import { advanceTime, pressButton, selectRadio } from '@/test/support/render-app';
 import { selectTab } from '@/test/support/select-tab';
 import {
   dragScrubber,
+  getPositionMs,
   getVideoPlayer,
-  loadVideo,
-  renderImportedClip,
+  renderLoadedVideo,
   tapScrubber,
 } from '@/test/support/video-actions';
 
@@ -30,9 +30,7 @@ function getReadout() {
 
 beforeEach(async () => {
   jest.mocked(AppState.addEventListener).mockClear();
-  await renderImportedClip(track);
-  await selectTab('Video');
-  await loadVideo(track.durationMs);
+  await renderLoadedVideo(track);
 });
 
 describe('playback', () => {
@@ -41,7 +39,7 @@ describe('playback', () => {
     ['0.5×', '0:00.4'],
     ['1×', '0:00.8'],
   ])('at %s reaches %s after 800 ms', async (rateLabel, expectedTime) => {
-    fireEvent.press(screen.getByRole('radio', { name: rateLabel }));
+    await selectRadio(rateLabel);
     await pressButton('Play');
 
     await advanceTime(800);
@@ -102,13 +100,13 @@ describe('scrubber', () => {
   test('seeks to the position of a tap', async () => {
     await tapScrubber(0.25);
 
-    expect(Math.floor(getVideoPlayer().positionMs)).toBe(1000);
+    expect(getPositionMs()).toBe(1000);
   });
 
   test('seeks to the peak on a tap near a marker', async () => {
     await tapScrubber(0.53);
 
-    expect(Math.floor(getVideoPlayer().positionMs)).toBe(swings[0].peakMs);
+    expect(getPositionMs()).toBe(swings[0].peakMs);
   });
 
   test.each(['END', 'CANCELLED'] as const)('leaves scrubbing mode when a drag reaches %s', async (state) => {

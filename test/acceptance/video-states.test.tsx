@@ -4,17 +4,15 @@ import { createFakeServices } from '@/test/fakes/fake-services';
 import { generatePlayerTrack } from '@/test/fixtures/player-track';
 import { createSwing } from '@/test/fixtures/swings';
 import { pressButton, renderApp } from '@/test/support/render-app';
+import { renderAnalyzedClip } from '@/test/support/render-session';
 import { selectTab } from '@/test/support/select-tab';
 import { storeSession } from '@/test/support/store-session';
-import { getVideoPlayer, loadVideo, renderImportedClip } from '@/test/support/video-actions';
+import { getVideoPlayer, loadVideo } from '@/test/support/video-actions';
 
 describe('before the player has loaded', () => {
   const track = generatePlayerTrack();
 
-  beforeEach(async () => {
-    await renderImportedClip(track);
-    await selectTab('Video');
-  });
+  beforeEach(() => renderAnalyzedClip(track, '/video'));
 
   test('shows a loading state instead of the skeleton', () => {
     expect(screen.getByText('Loading your video…')).toBeOnTheScreen();

@@ -5,19 +5,19 @@ import type { FakeVideos } from './fake-videos';
 
 export interface FakeVideoPicker extends VideoPicker {
   /** Sets the clip of the next pick. A null `track` gives a file that is not a video. */
-  enqueueClip(track: PoseTrack | null, fileName?: string): void;
+  enqueueClip(track: PoseTrack | null): void;
 }
 
 /** With no clip enqueued, a pick behaves as if the player dismissed the picker. */
 export function createFakeVideoPicker(videos: FakeVideos): FakeVideoPicker {
-  const clips: { track: PoseTrack | null; fileName: string }[] = [];
+  const tracks: (PoseTrack | null)[] = [];
   return {
-    enqueueClip(track, fileName = 'clip.mp4') {
-      clips.push({ track, fileName });
+    enqueueClip(track) {
+      tracks.push(track);
     },
     async pickVideo() {
-      const clip = clips.shift();
-      return clip ? { uri: videos.createTemporaryVideo(clip.track), fileName: clip.fileName } : null;
+      const track = tracks.shift();
+      return track === undefined ? null : { uri: videos.createTemporaryVideo(track), fileName: 'clip.mp4' };
     },
   };
 }

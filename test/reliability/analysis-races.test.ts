@@ -12,7 +12,7 @@ beforeEach(async () => {
   launch = await createLaunch();
 });
 
-const NOTHING_REMAINING = { job: { status: 'idle' }, sessions: [], storedData: [], openReaderCount: 0 };
+const EMPTY_STATE = { job: { status: 'idle' }, sessions: [], storedData: [], openReaderCount: 0 };
 
 function getRemainingState({ analysis, library, services }: Launch) {
   return {
@@ -28,7 +28,7 @@ test.each([
   ['finds no person', 'no-person'],
   ['has a failing detector', 'throw'],
 ] as const)(
-  'Cancel during each service call of an import that %s leaves nothing',
+  'Cancel during each service call of an import that %s leaves no state',
   async (_outcome, fault) => {
     // 63 frames, so that the sweep includes a whole append and the final one.
     const track = generatePlayerTrack({ durationMs: 2100, fps: 30, strokes: [] });
@@ -46,7 +46,7 @@ test.each([
       await runImport(cancelledLaunch, track);
 
       const call = `${callIndex}: ${callName}`;
-      expect({ call, ...getRemainingState(cancelledLaunch) }).toEqual({ call, ...NOTHING_REMAINING });
+      expect({ call, ...getRemainingState(cancelledLaunch) }).toEqual({ call, ...EMPTY_STATE });
     }
   },
 );
@@ -83,7 +83,7 @@ describe('an interrupted session', () => {
     launch.analysis.getState().retryAnalysis(session);
     await jest.runAllTimersAsync();
 
-    expect(getRemainingState(launch)).toEqual(NOTHING_REMAINING);
+    expect(getRemainingState(launch)).toEqual(EMPTY_STATE);
   });
 
   test('cannot be resumed while its cancelled job is ending', async () => {
@@ -96,7 +96,7 @@ describe('an interrupted session', () => {
     expect(hasStarted).toBe(false);
   });
 
-  test('leaves nothing when it is deleted before an append of its job', async () => {
+  test('leaves no state when it is deleted before an append of its job', async () => {
     const { fileStorage } = launch.services;
     const { appendBytes } = fileStorage;
     jest.spyOn(fileStorage, 'appendBytes').mockImplementationOnce(async (path, bytes) => {
@@ -106,7 +106,7 @@ describe('an interrupted session', () => {
 
     await runRetry(launch);
 
-    expect(getRemainingState(launch)).toEqual(NOTHING_REMAINING);
+    expect(getRemainingState(launch)).toEqual(EMPTY_STATE);
   });
 });
 

@@ -50,8 +50,9 @@ test('stores the current scores of every outdated session', async () => {
 test('runs no pose estimation', async () => {
   const estimate = jest.spyOn(services.poseEstimator, 'estimate');
 
-  await launchAndRegrade();
+  const library = await launchAndRegrade();
 
+  expect(library.regradeFailures).toEqual({});
   expect(estimate).not.toHaveBeenCalled();
 });
 

@@ -15,8 +15,6 @@ import {
 } from '@/test/support/device-sessions';
 import { CAMERA_DIRECTORY } from '@/test/fakes/fake-file-storage';
 
-jest.setTimeout(60_000);
-
 const EMPTY_DEVICE = { sessions: [], unreferencedData: [] };
 const RECORDING = { uri: `file:///cache/${CAMERA_DIRECTORY}recording.mp4`, fileName: 'recording.mp4' };
 
@@ -54,7 +52,7 @@ test('an uninterrupted import leaves one graded session and no other data', () =
   });
 });
 
-test('a crash during import or analysis leaves nothing, or a video that gives the uninterrupted result', async () => {
+test('a crash during import or analysis leaves no data, or a video that gives the uninterrupted result', async () => {
   const outcomes = await listCrashOutcomes(
     async () => createFakeServices(),
     async (services) => importSession(services, await launchStores(services)),
@@ -63,7 +61,7 @@ test('a crash during import or analysis leaves nothing, or a video that gives th
   expect(outcomes).toEqual([EMPTY_DEVICE, intactDevice]);
 });
 
-test('a crash during the import of a clip above the maximum duration leaves nothing', async () => {
+test('a crash during the import of a clip above the maximum duration leaves no data', async () => {
   const outcomes = await listCrashOutcomes(
     async () => createFakeServices(),
     async (services) => {
@@ -119,7 +117,7 @@ test('a crash during a correction applies it to both the corrections and the sco
   expect(outcomes).toEqual([intactDevice, correctedDevice]);
 });
 
-test('a crash during a deletion leaves the whole session or nothing', async () => {
+test('a crash during a deletion leaves the whole session or no data', async () => {
   const outcomes = await listCrashOutcomes(createDeviceWithSession, async (services) => {
     const { library, sessionId } = await launchLibrary(services);
     await library.deleteSession(sessionId);

@@ -1,11 +1,10 @@
-import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import type { Session } from '@/src/storage/session-schema';
 import { getMetricPath, getSamplePath, getSessionKey, getSwingsKey } from '@/src/storage/storage-layout';
 import type { FakeServices } from '@/test/fakes/fake-services';
 import { createDeviceWithSessions, NEWER_FORMAT_JSON, patchRecord } from '@/test/support/device-sessions';
-import { advanceTime, pressButton, renderApp } from '@/test/support/render-app';
+import { advanceTime, navigateBack, pressButton, renderApp, selectRadio } from '@/test/support/render-app';
 import { selectTab } from '@/test/support/select-tab';
 import { listStoredData } from '@/test/support/stored-data';
 
@@ -13,7 +12,6 @@ let services: FakeServices;
 let session: Session;
 
 beforeEach(async () => {
-  jest.useRealTimers();
   const device = await createDeviceWithSessions(2);
   services = device.services;
   [session] = device.sessions;
@@ -48,7 +46,7 @@ describe.each([
     await renderApp(services, route);
 
     await pressAndWaitForOverview('Analyse');
-    await act(async () => router.back());
+    await navigateBack();
 
     expect(screen.getAllByTestId('session-list-item')).toHaveLength(2);
     expect(screen.queryByTestId('recoverable-video-card')).toBeNull();
@@ -71,6 +69,8 @@ test('an otherwise empty Home offers a video without a record', async () => {
   expect(screen.getByTestId('empty-home')).toHaveTextContent(/We kept your video/);
 });
 
+const CONTENT_TEST_IDS = { Charts: 'wrist-speed-chart', Video: 'frame-readout', Strokes: 'swing-card-1' };
+
 test.each([
   ['Charts', 'a missing sample file', 'charts-error', deleteSamples],
   ['Charts', 'a truncated metric file', 'charts-error', () => truncateFile(getMetricPath(session.id, 1))],
@@ -85,6 +85,7 @@ test.each([
   await selectTab(tabName);
 
   expect(screen.queryByTestId(errorTestId)).toBeNull();
+  expect(screen.getByTestId(CONTENT_TEST_IDS[tabName])).toBeOnTheScreen();
 });
 
 describe('Analyse again', () => {
@@ -96,7 +97,7 @@ describe('Analyse again', () => {
   test('leaves no second screen of the session in the history', async () => {
     await pressAndWaitForOverview('Analyse again');
 
-    await act(async () => router.back());
+    await navigateBack();
 
     expect(screen).toHavePathname('/');
   });
@@ -162,7 +163,7 @@ describe('data in a newer format asks for an app update', () => {
     await services.keyValueStorage.setItem('settings', NEWER_FORMAT_JSON);
     await renderApp(services, '/settings');
 
-    await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Left' })));
+    await selectRadio('Left');
 
     expect(services.systemDialogs.messages).toMatchObject([
       { message: expect.stringContaining('Update the app') },

@@ -1,17 +1,16 @@
 import { screen } from 'expo-router/testing-library';
 
-import { createFakeServices, type FakeServices } from '@/test/fakes/fake-services';
+import type { FakeServices } from '@/test/fakes/fake-services';
 import { SINGLE_SWING_TRACK } from '@/test/support/device-sessions';
-import { importClip, pressButton, renderApp } from '@/test/support/render-app';
+import { pressButton } from '@/test/support/render-app';
+import { renderAnalyzedClip } from '@/test/support/render-session';
 import { selectTab } from '@/test/support/select-tab';
 
 let services: FakeServices;
 
 // The Video tab resolves its video's URI while it renders.
 beforeEach(async () => {
-  services = createFakeServices();
-  await renderApp(services);
-  await importClip(services, SINGLE_SWING_TRACK);
+  ({ services } = await renderAnalyzedClip(SINGLE_SWING_TRACK));
   const { getUri } = services.fileStorage;
   const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
   services.fileStorage.getUri = (path) => {

@@ -30,7 +30,7 @@ beforeAll(async () => {
   expect(callNames).toContain('saveVideo');
 });
 
-test('Cancel during each service call leaves the stored data as it was', async () => {
+test('Cancel during each service call leaves the stored data unchanged', async () => {
   for (const callIndex of callNames.keys()) {
     const launch = await launchWithSession();
     const storedData = listStoredData(launch.services);

@@ -27,7 +27,7 @@ function failEstimates(firstFrameIndex: number, frameCount = Infinity) {
     frames.some((frame) => frame.tMs === tMs) ? 'throw' : null;
 }
 
-describe('a detector that stops working at frameIndex=90', () => {
+describe('a detector that throws from frameIndex=90', () => {
   beforeEach(async () => {
     failEstimates(90);
     await runImport(launch);
@@ -49,7 +49,7 @@ describe('a detector that stops working at frameIndex=90', () => {
     expect(getJob()).toMatchObject({ status: 'failed', cause: 'pose-failed' });
   });
 
-  test('gives the uninterrupted result on Retry once it works', async () => {
+  test('gives the uninterrupted result on Retry after the fault is removed', async () => {
     launch.services.poseEstimator.getFault = () => null;
 
     await runRetry(launch);

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { screen, within } from 'expo-router/testing-library';
 
 import { createFakeServices, type FakeServices } from '@/test/fakes/fake-services';
 import { setAppState } from '@/test/support/record-actions';
 import {
   advanceTime,
   pressButton,
+  pressTwice,
   relaunchApp,
   renderApp,
   startImport,
@@ -25,14 +26,6 @@ beforeEach(async () => {
 async function expectGradedSession() {
   await waitForSessionScreen();
   expect(screen.getByText(/^1 of 1 swing/)).toBeOnTheScreen();
-}
-
-async function pressTwice(button: Parameters<typeof fireEvent.press>[0]) {
-  await act(async () => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
-  await advanceTime(0);
 }
 
 describe('after a kill during analysis', () => {
@@ -63,11 +56,33 @@ describe('after a kill during analysis', () => {
     expect(openFrameReader).toHaveBeenCalledTimes(1);
   });
 
-  test('Discard leaves nothing', async () => {
+  test('Discard deletes all stored data', async () => {
     await pressButton('Discard');
 
     expect(screen.getByTestId('empty-home')).toBeOnTheScreen();
     expect(listStoredData(services)).toEqual([]);
+  });
+});
+
+describe('after Android recreates the activity during analysis', () => {
+  beforeEach(async () => {
+    const unblockEstimate = blockEstimate(services, 90);
+    await startImport(services, TRACK);
+    screen.unmount();
+    await renderApp(services);
+    jest.spyOn(services.poseEstimator, 'estimate');
+    unblockEstimate();
+    await advanceTime(1000);
+  });
+
+  test('the previous job estimates no further frame', () => {
+    expect(services.poseEstimator.estimate).not.toHaveBeenCalled();
+  });
+
+  test('Resume opens the graded session', async () => {
+    await pressButton('Resume');
+
+    await expectGradedSession();
   });
 });
 

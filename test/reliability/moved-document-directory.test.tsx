@@ -15,7 +15,6 @@ let services: FakeServices;
 let session: Session;
 
 beforeEach(async () => {
-  jest.useRealTimers();
   const device = await createDeviceWithSessions();
   services = device.services;
   [session] = device.sessions;

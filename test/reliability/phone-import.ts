@@ -51,7 +51,7 @@ export function createPhoneServices(strokeMedia: FakeStrokeMedia): Services {
 }
 
 /** Resolves to the job once it has ended. */
-export async function runImport(services: Services): Promise<AnalysisJob> {
+export async function runPhoneImport(services: Services): Promise<AnalysisJob> {
   const { analysis, library } = createAppStores(services);
   await library.getState().loadLibrary();
   return new Promise((resolve) => {
@@ -63,9 +63,9 @@ export async function runImport(services: Services): Promise<AnalysisJob> {
 }
 
 /** Imports `clip` and returns what was stored. Throws unless the analysis completes. */
-export async function importSession(clip: FakeClip) {
+export async function importPhoneClip(clip: FakeClip) {
   const services = createPhoneServices(new FakeStrokeMedia(clip));
-  const job = await runImport(services);
+  const job = await runPhoneImport(services);
   if (job.status !== 'completed') throw new Error(`Expected a completed job, found ${JSON.stringify(job)}`);
   const swings = await createWorkflowContext(services).repository.readSwings(job.session);
   return { session: job.session, swings };

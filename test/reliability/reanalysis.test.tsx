@@ -5,28 +5,20 @@ import type { Session } from '@/src/storage/session-schema';
 import { getSamplePath, getSessionKey } from '@/src/storage/storage-layout';
 import type { FakeServices } from '@/test/fakes/fake-services';
 import { copyStoredData, createDeviceWithSessions, patchRecord } from '@/test/support/device-sessions';
-import { advanceTime, pressButton, relaunchApp, renderApp } from '@/test/support/render-app';
+import { delayEstimates } from '@/test/support/pending-calls';
+import { advanceTime, navigateBack, pressButton, relaunchApp, renderApp } from '@/test/support/render-app';
 
 let services: FakeServices;
 let session: Session;
 let expectedData;
 
 beforeEach(async () => {
-  jest.useRealTimers();
   const device = await createDeviceWithSessions();
   services = device.services;
   [session] = device.sessions;
   await services.fileStorage.deletePath(getSamplePath(session.id));
   expectedData = copyStoredData(services);
 });
-
-function delayEstimates() {
-  const { estimate } = services.poseEstimator;
-  services.poseEstimator.estimate = async (frameUri, tMs) => {
-    await new Promise((resolve) => setTimeout(resolve, 100));
-    return estimate(frameUri, tMs);
-  };
-}
 
 async function startReanalysis() {
   await renderApp(services, `/session/${session.id}/charts`);
@@ -44,10 +36,10 @@ function expectUnchangedSession() {
 describe('a re-analysis keeps the video and the previous scores', () => {
   test.each([
     ['Cancel', () => pressButton('Cancel')],
-    ['back navigation', () => act(async () => router.back())],
+    ['back navigation', navigateBack],
     ['a relaunch', () => relaunchApp(services)],
   ])('after %s', async (_, stopAnalysis) => {
-    delayEstimates();
+    delayEstimates(services);
     await startReanalysis();
 
     await stopAnalysis();
@@ -79,7 +71,7 @@ test.each([
   ['a missing', () => services.keyValueStorage.removeItem(getSessionKey('session', session.id))],
 ])('Cancel leaves a graded session with %s record resumable', async (_, damageRecord) => {
   await damageRecord();
-  delayEstimates();
+  delayEstimates(services);
   await renderApp(services);
   await pressButton('Analyse');
 
@@ -103,7 +95,7 @@ describe('Analyse again on a failed export', () => {
   });
 
   test('leaves no second screen of the session in the history', async () => {
-    await act(async () => router.back());
+    await navigateBack();
 
     expect(screen).toHavePathname('/');
   });

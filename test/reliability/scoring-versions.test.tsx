@@ -6,13 +6,12 @@ import { getSamplePath } from '@/src/storage/storage-layout';
 import type { FakeServices } from '@/test/fakes/fake-services';
 import { createDeviceWithSessions, OUTDATED_SCORES, patchRecord } from '@/test/support/device-sessions';
 import { advanceTime, pressButton, renderApp } from '@/test/support/render-app';
-import { REGRADE_DURATION_MS } from '@/test/support/video-speed-actions';
+import { REGRADE_DURATION_MS } from '@/test/support/correction-actions';
 
 let services: FakeServices;
 let session: Session;
 
 beforeEach(async () => {
-  jest.useRealTimers();
   const device = await createDeviceWithSessions(2);
   services = device.services;
   [session] = device.sessions;

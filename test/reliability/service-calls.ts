@@ -3,10 +3,7 @@ import type { FakeServices } from '@/test/fakes/fake-services';
 type Method = (...parameters: unknown[]) => unknown;
 
 /** Calls `onCall`, with an index from 0, at the start of each service call of an analysis or an export. */
-export function observeServiceCalls(
-  services: FakeServices,
-  onCall: (callIndex: number, name: string) => void,
-) {
+function observeServiceCalls(services: FakeServices, onCall: (callIndex: number, name: string) => void) {
   let callCount = 0;
 
   function observeMethods(service: object) {

@@ -1,21 +1,19 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { createFakeServices, type FakeServices } from '@/test/fakes/fake-services';
-import { generatePlayerTrack } from '@/test/fixtures/player-track';
-import { importClip, pressButton, relaunchApp, renderApp } from '@/test/support/render-app';
+import type { Session } from '@/src/storage/session-schema';
+import type { FakeServices } from '@/test/fakes/fake-services';
+import { createDeviceWithSessions } from '@/test/support/device-sessions';
+import { pressButton, relaunchApp, renderApp } from '@/test/support/render-app';
 import { listStoredData } from '@/test/support/stored-data';
 
-const TRACK = generatePlayerTrack();
-
 let services: FakeServices;
-let sessionUrl: string;
+let session: Session;
 
 beforeEach(async () => {
-  services = createFakeServices();
-  const app = await renderApp(services);
-  await importClip(services, TRACK);
-  sessionUrl = app.getPathname();
-  await relaunchApp(services, '/library');
+  const device = await createDeviceWithSessions();
+  services = device.services;
+  [session] = device.sessions;
+  await renderApp(services, '/library');
 });
 
 async function renameSession(name: string) {
@@ -29,6 +27,7 @@ describe.each([
   ['emoji', '🎾 Serves with 👩\u200D👧 🇬🇧'],
   ['right-to-left text', 'تدريب الإرسال 2 אימון'],
   ['slashes', '../../8/1\\2027:%2F?a=1#b'],
+  ['markup', '../<b>Süd</b> 🎾'],
   ['the maximum length', 'W'.repeat(60)],
 ])('a name with %s', (_, name) => {
   test('is shown verbatim on one line in the library', async () => {
@@ -40,7 +39,7 @@ describe.each([
   test("is the session's one-line heading after a relaunch", async () => {
     await renameSession(name);
 
-    await relaunchApp(services, sessionUrl);
+    await relaunchApp(services, `/session/${session.id}`);
 
     expect(screen.getByRole('heading', { name })).toHaveProp('numberOfLines', 1);
   });
@@ -50,6 +49,7 @@ describe.each([
 
     await renameSession(name);
 
+    expect(screen.getByText(name)).toBeOnTheScreen();
     expect(listStoredData(services)).toEqual(expectedData);
   });
 });
@@ -65,7 +65,7 @@ describe('a name of 500 characters', () => {
 
   beforeEach(() => renameSession(name));
 
-  test('is refused with the limit', () => {
+  test('is rejected with a message that states the limit', () => {
     expect(screen.getByText('Keep the name to 60 characters or fewer.')).toBeOnTheScreen();
   });
 

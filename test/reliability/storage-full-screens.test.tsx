@@ -1,17 +1,17 @@
-import { router } from 'expo-router';
-import { act, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { createFakeServices, type FakeServices } from '@/test/fakes/fake-services';
 import { advanceRender, runExport } from '@/test/support/export-actions';
 import { startRecording } from '@/test/support/record-actions';
 import {
   advanceTime,
-  importClip,
+  navigateBack,
   pressButton,
   renderApp,
   startImport,
   waitForSessionScreen,
 } from '@/test/support/render-app';
+import { renderAnalyzedClip } from '@/test/support/render-session';
 import { listStoredData } from '@/test/support/stored-data';
 
 import { blockEstimate, TRACK } from './analysis-actions';
@@ -40,7 +40,7 @@ describe('storage that fills during analysis', () => {
 
   test.each([
     ['"Keep for later"', () => pressButton('Keep for later')],
-    ['back navigation', () => act(async () => router.back())],
+    ['back navigation', navigateBack],
   ])('leaves the session resumable from Home after %s', async (_trigger, leaveScreen) => {
     await leaveScreen();
 
@@ -48,7 +48,7 @@ describe('storage that fills during analysis', () => {
     expect(screen.getByRole('button', { name: 'Resume' })).toBeOnTheScreen();
   });
 
-  test('lets Retry open the graded session once space is free', async () => {
+  test('allows a Retry that opens the graded session once space is free', async () => {
     freeStorage();
 
     await pressButton('Retry');
@@ -93,18 +93,17 @@ describe('storage that fills during export', () => {
   let dataBeforeExport: string[];
 
   beforeEach(async () => {
-    await renderApp(services);
-    await importClip(services, TRACK);
+    ({ services } = await renderAnalyzedClip(TRACK));
     dataBeforeExport = listStoredData(services);
     services.overlayRenderer.errorCode = 'storage-full';
     await runExport();
   });
 
-  test('leaves the stored data as it was', () => {
+  test('leaves the stored data unchanged', () => {
     expect(listStoredData(services)).toEqual(dataBeforeExport);
   });
 
-  test('lets a retry save the video once space is free', async () => {
+  test('allows a retry that saves the video once space is free', async () => {
     services.overlayRenderer.errorCode = null;
 
     await pressButton('Try again');

@@ -7,7 +7,7 @@ import { createNativeError } from '@/test/fakes/native/native-error';
 import { FakeStrokeMedia } from '@/test/fakes/native/stroke-media';
 import { generatePlayerTrack } from '@/test/fixtures/player-track';
 
-import { createPhoneServices, mockPickedAsset, mockPickerFailure, runImport } from './phone-import';
+import { createPhoneServices, mockPickedAsset, mockPickerFailure, runPhoneImport } from './phone-import';
 
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
@@ -48,7 +48,7 @@ describe.each([
     mockPickerFailure(pickerCodes[Platform.OS]);
     const strokeMedia = new FakeStrokeMedia();
     jest.spyOn(strokeMedia, 'getVideoInfo').mockRejectedValue(createNativeError(decoderCode));
-    job = await runImport(createPhoneServices(strokeMedia));
+    job = await runPhoneImport(createPhoneServices(strokeMedia));
   });
 
   test('gets a message that names the cause', () => {
@@ -70,7 +70,7 @@ test('fails a file with truncated frame data instead of grading its first frames
     return frame;
   });
 
-  const job = await runImport(createPhoneServices(strokeMedia));
+  const job = await runPhoneImport(createPhoneServices(strokeMedia));
 
   expect(job).toMatchObject({ status: 'failed', cause: 'decoder-failed' });
 });
@@ -82,7 +82,7 @@ test('reports a truncated file when the decoder ends early without an error', as
     durationMs: 20_000,
   });
 
-  const job = await runImport(createPhoneServices(strokeMedia));
+  const job = await runPhoneImport(createPhoneServices(strokeMedia));
 
   expect(job).toMatchObject({ status: 'failed', cause: 'video-truncated' });
 });
@@ -97,7 +97,7 @@ describe.each([
     mockPickedAsset({ duration });
     const strokeMedia = new FakeStrokeMedia(generatePlayerTrack({ strokes: [], durationMs, fps: 5 }));
 
-    expect(await runImport(createPhoneServices(strokeMedia))).toMatchObject(expectedJob);
+    expect(await runPhoneImport(createPhoneServices(strokeMedia))).toMatchObject(expectedJob);
   });
 });
 
@@ -106,7 +106,7 @@ test('rejects a clip above the maximum duration without decoding it', async () =
   const strokeMedia = new FakeStrokeMedia({ durationMs: 300_001 });
   const openFrameReader = jest.spyOn(strokeMedia, 'openFrameReader');
 
-  await runImport(createPhoneServices(strokeMedia));
+  await runPhoneImport(createPhoneServices(strokeMedia));
 
   expect(openFrameReader).not.toHaveBeenCalled();
 });

@@ -5,7 +5,7 @@ import { clearFileSystem, listFilePaths } from '@/test/fakes/native/file-system'
 import { generatePlayerTrack } from '@/test/fixtures/player-track';
 import { concatenateTracks } from '@/test/fixtures/track-timing';
 
-import { importSession, mockPickedAsset, mockPickerFailure } from './phone-import';
+import { importPhoneClip, mockPickedAsset, mockPickerFailure } from './phone-import';
 
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
@@ -53,7 +53,7 @@ function expectSimilarSwings(swings, offsetMs = 0) {
 
 beforeAll(async () => {
   mockPickedAsset();
-  plainSwings = (await importSession(plainClip)).swings;
+  plainSwings = (await importPhoneClip(plainClip)).swings;
 });
 
 beforeEach(() => {
@@ -79,7 +79,7 @@ describe.each([
   test('finds the same swings', async () => {
     mockPickedAsset(asset);
 
-    const { swings } = await importSession(createClip({ size: uprightSize }));
+    const { swings } = await importPhoneClip(createClip({ size: uprightSize }));
 
     expectSimilarSwings(swings);
   });
@@ -87,20 +87,20 @@ describe.each([
   test('stores the upright size when the picker swaps width and height', async () => {
     mockPickedAsset({ ...asset, width: asset.height, height: asset.width });
 
-    const { session } = await importSession(createClip({ size: uprightSize }));
+    const { session } = await importPhoneClip(createClip({ size: uprightSize }));
 
     expect(session).toMatchObject(uprightSize);
   });
 });
 
 test.each([24, 25, 29.97, 50, 59.94, 60, 90, 120, 240])('finds the same swings at %d fps', async (fps) => {
-  const { swings } = await importSession(createClip({ fps }));
+  const { swings } = await importPhoneClip(createClip({ fps }));
 
   expectSimilarSwings(swings);
 });
 
 test.each([60, 120, 240])('analyses 60 frames per second of a %d fps clip', async (fps) => {
-  const { session } = await importSession(createClip({ fps }));
+  const { session } = await importPhoneClip(createClip({ fps }));
 
   expect(session.frameCount).toBe((session.durationMs / 1000) * 60);
 });
@@ -110,7 +110,7 @@ test('finds the same swings at a variable frame rate', async () => {
   // The frame intervals cycle through 17, 33 and 50 ms.
   const frames = clip.frames.filter((_, index) => [0, 1, 3].includes(index % 6));
 
-  const { swings } = await importSession({ ...clip, fps: 30, frames });
+  const { swings } = await importPhoneClip({ ...clip, fps: 30, frames });
 
   expectSimilarSwings(swings);
 });
@@ -118,7 +118,7 @@ test('finds the same swings at a variable frame rate', async () => {
 test.each([40, 1500])('shifts the swings by a first timestamp of %d ms', async (offsetMs) => {
   const emptyEdit = { ...plainClip, durationMs: offsetMs, frames: [] };
 
-  const { swings } = await importSession(concatenateTracks(emptyEdit, plainClip));
+  const { swings } = await importPhoneClip(concatenateTracks(emptyEdit, plainClip));
 
   expectSimilarSwings(swings, offsetMs);
 });
@@ -126,7 +126,7 @@ test.each([40, 1500])('shifts the swings by a first timestamp of %d ms', async (
 test.each([{ hasAudio: false }, { fps: 0 }])(
   'finds identical swings when the decoder reports %j',
   async (values) => {
-    const { swings } = await importSession({ ...plainClip, ...values });
+    const { swings } = await importPhoneClip({ ...plainClip, ...values });
 
     expect(swings).toEqual(plainSwings);
   },
@@ -137,7 +137,7 @@ test("finds identical swings when the picker cannot read the clip's duration", a
   if (Platform.OS === 'ios') mockPickedAsset({ duration: NaN });
   else mockPickerFailure('ERR_FAILED_TO_EXTRACT_VIDEO_METADATA');
 
-  const { swings } = await importSession(plainClip);
+  const { swings } = await importPhoneClip(plainClip);
 
   expect(swings).toEqual(plainSwings);
 });
@@ -151,11 +151,11 @@ describe.each([
   beforeEach(() => mockPickedAsset({ fileName }));
 
   test('finds identical swings', async () => {
-    expect((await importSession(plainClip)).swings).toEqual(plainSwings);
+    expect((await importPhoneClip(plainClip)).swings).toEqual(plainSwings);
   });
 
   test(`stores the video as ${expectedFileName}`, async () => {
-    const { session } = await importSession(plainClip);
+    const { session } = await importPhoneClip(plainClip);
 
     expect(listFilePaths(Paths.document)).toContain(`sessions/${session.id}/${expectedFileName}`);
   });

@@ -1,33 +1,30 @@
 import { screen, within } from 'expo-router/testing-library';
 
-import { createFakeServices, type FakeServices } from '@/test/fakes/fake-services';
-import { generatePlayerTrack } from '@/test/fixtures/player-track';
-import { advanceTime, importClip, pressButton, relaunchApp, renderApp } from '@/test/support/render-app';
+import type { Session } from '@/src/storage/session-schema';
+import type { FakeServices } from '@/test/fakes/fake-services';
+import { pressCorrectionButton } from '@/test/support/correction-actions';
+import { SINGLE_SWING_TRACK } from '@/test/support/device-sessions';
+import { pressButton, relaunchApp } from '@/test/support/render-app';
+import { renderAnalyzedClip } from '@/test/support/render-session';
 import { selectTab } from '@/test/support/select-tab';
-import { REGRADE_DURATION_MS } from '@/test/support/video-speed-actions';
 
 let services: FakeServices;
-let sessionPath: string;
+let session: Session;
 
 beforeEach(async () => {
-  services = createFakeServices();
-  const app = await renderApp(services);
-  await importClip(services, generatePlayerTrack());
-  sessionPath = app.getPathname();
-  await selectTab('Strokes');
-  await pressButton('Not a swing, swing 1');
-  await advanceTime(REGRADE_DURATION_MS);
+  ({ services, session } = await renderAnalyzedClip(SINGLE_SWING_TRACK, '/strokes'));
+  await pressCorrectionButton('Not a swing, swing 1');
 });
 
-test('Overview points to Strokes', async () => {
+test('Overview links to Strokes', async () => {
   await selectTab('Overview');
 
   await pressButton('Open Strokes');
 
-  expect(screen).toHavePathname(`${sessionPath}/strokes`);
+  expect(screen).toHavePathname(`/session/${session.id}/strokes`);
 });
 
-test('Video says that no swings are counted', async () => {
+test('Video states that no swings are counted', async () => {
   await selectTab('Video');
 
   expect(screen.getByTestId('current-swing')).toHaveTextContent(/No swings counted/);
@@ -36,7 +33,7 @@ test('Video says that no swings are counted', async () => {
 test.each([
   { route: '/', testID: 'latest-session-card' },
   { route: '/library', testID: 'session-list-item' },
-])('$testID says that no swings are counted', async ({ route, testID }) => {
+])('$testID states that no swings are counted', async ({ route, testID }) => {
   await relaunchApp(services, route);
 
   expect(within(screen.getByTestId(testID)).getByText('No swings counted')).toBeOnTheScreen();

@@ -7,19 +7,13 @@ import { createFakeServices } from '@/test/fakes/fake-services';
 import { generateSampleTrack } from '@/test/fixtures/sample-track';
 import { createSwing } from '@/test/fixtures/swings';
 import { advanceTime, renderApp } from '@/test/support/render-app';
-import { selectTab } from '@/test/support/select-tab';
+import { renderAnalyzedClip, renderStoredSwings } from '@/test/support/render-session';
 import { storeSession } from '@/test/support/store-session';
-import { getVideoPlayer, loadVideo, renderImportedClip } from '@/test/support/video-actions';
+import { getPositionMs, loadVideo } from '@/test/support/video-actions';
 
 /** Every component other than `turn` scores 65, which is neither a strength nor a focus item. */
 function createSwingWithTurn(turn: number, index: number): Swing {
   return createSwing({ index, components: { turn, legDrive: 65, bodyLed: 65, handSpeed: 65 } });
-}
-
-async function openCoaching(swings: Swing[]) {
-  const services = createFakeServices();
-  const { id } = await storeSession(services, swings);
-  await renderApp(services, `/session/${id}/coaching`);
 }
 
 function getSection(kind: string) {
@@ -30,7 +24,7 @@ describe.each([
   ['focus', [40, 20, 30]],
   ['next-step', [60, 52, 55]],
 ])('a %s item', (kind, turnScores) => {
-  beforeEach(() => openCoaching(turnScores.map(createSwingWithTurn)));
+  beforeEach(() => renderStoredSwings(turnScores.map(createSwingWithTurn), '/coaching'));
 
   test('has one drill', () => {
     expect(getSection(kind).getByTestId('drill')).toHaveTextContent(/Shoulder to shoulder/);
@@ -43,13 +37,13 @@ describe.each([
 
 describe('a strength', () => {
   test('has no drill', async () => {
-    await openCoaching([createSwingWithTurn(90, 0)]);
+    await renderStoredSwings([createSwingWithTurn(90, 0)], '/coaching');
 
     expect(getSection('strength').queryByTestId('drill')).toBeNull();
   });
 
   test('links to the swing with the highest score for its component', async () => {
-    await openCoaching([80, 95, 75].map(createSwingWithTurn));
+    await renderStoredSwings([80, 95, 75].map(createSwingWithTurn), '/coaching');
 
     expect(getSection('strength').getByRole('button')).toHaveTextContent(/Watch swing 2.*Shoulder turn 95/);
   });
@@ -59,7 +53,10 @@ describe('a strength', () => {
     ['an ungraded swing', { graded: false, score: null }],
     ['a swing whose type does not weight the component', { type: 'serve' }],
   ])('does not link to %s', async (_, overrides) => {
-    await openCoaching([{ ...createSwingWithTurn(100, 0), ...overrides }, createSwingWithTurn(80, 1)]);
+    await renderStoredSwings(
+      [{ ...createSwingWithTurn(100, 0), ...overrides }, createSwingWithTurn(80, 1)],
+      '/coaching',
+    );
 
     expect(getSection('strength').getByRole('button')).toHaveTextContent(/Watch swing 2/);
   });
@@ -67,14 +64,13 @@ describe('a strength', () => {
 
 test('a link seeks the video to the peak of its swing', async () => {
   const track = generateSampleTrack();
-  await renderImportedClip(track);
-  await selectTab('Coaching');
+  await renderAnalyzedClip(track, '/coaching');
 
   fireEvent.press(getSection('focus').getByRole('button', { name: /Leg drive/ }));
   await advanceTime(0);
   await loadVideo(track.durationMs);
 
-  expect(Math.floor(getVideoPlayer().positionMs)).toBe(analyzeTrack(track).swings[1].peakMs);
+  expect(getPositionMs()).toBe(analyzeTrack(track).swings[1].peakMs);
 });
 
 test('shows the drill without a link when the stored swings are corrupt', async () => {

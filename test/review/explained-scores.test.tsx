@@ -2,9 +2,7 @@ import { screen, within } from 'expo-router/testing-library';
 import Svg from 'react-native-svg';
 
 import { analyzeTrack } from '@/src/analysis/analyze-track';
-import type { PoseTrack } from '@/src/analysis/pose-track';
 import { SCORING_CURVES } from '@/src/analysis/scoring/curves';
-import type { Swing } from '@/src/analysis/types';
 import { getSamplePath } from '@/src/storage/storage-layout';
 import { createFakeServices } from '@/test/fakes/fake-services';
 import { generatePlayerTrack } from '@/test/fixtures/player-track';
@@ -12,24 +10,13 @@ import { createSwing, createUngradedSwing } from '@/test/fixtures/swings';
 import { trimTrack } from '@/test/fixtures/track-timing';
 import { removeJoints, removePlayer } from '@/test/fixtures/track-transforms';
 import { pressButton, renderApp } from '@/test/support/render-app';
-import { selectTab } from '@/test/support/select-tab';
+import { renderAnalyzedClip, renderStoredSwings } from '@/test/support/render-session';
 import { storeSession } from '@/test/support/store-session';
-import { getVideoPlayer, loadVideo, renderImportedClip } from '@/test/support/video-actions';
+import { getPositionMs, loadVideo } from '@/test/support/video-actions';
 
 const EXPAND_BUTTON = 'Why this score, swing 1';
 const track = generatePlayerTrack();
 const { peakMs } = analyzeTrack(track).swings[0];
-
-async function openStoredSwing(swing: Swing, services = createFakeServices()) {
-  const session = await storeSession(services, [swing]);
-  await renderApp(services, `/session/${session.id}/strokes`);
-  return session;
-}
-
-async function openImportedClip(poseTrack: PoseTrack) {
-  await renderImportedClip(poseTrack);
-  await selectTab('Strokes');
-}
 
 function listMeasurements() {
   return screen.queryAllByTestId('swing-measurement').map(({ props }) => props.accessibilityLabel);
@@ -37,7 +24,7 @@ function listMeasurements() {
 
 describe('measurements', () => {
   test('shows each measurement of a groundstroke beside its standard', async () => {
-    await openStoredSwing(createSwing());
+    await renderStoredSwings([createSwing()], '/strokes');
 
     await pressButton(EXPAND_BUTTON);
 
@@ -52,7 +39,7 @@ describe('measurements', () => {
 
   test('shows tilt and reach instead of turn for a serve', async () => {
     const measurements = { kneeExtensionDeg: 25, trunkShare: 0.3, trophyTiltDeg: 22, reachTorso: 0.654 };
-    await openStoredSwing(createSwing({ type: 'serve', measurements }));
+    await renderStoredSwings([createSwing({ type: 'serve', measurements })], '/strokes');
 
     await pressButton(EXPAND_BUTTON);
 
@@ -67,7 +54,7 @@ describe('measurements', () => {
   });
 
   test('collapses on a second press', async () => {
-    await openStoredSwing(createSwing());
+    await renderStoredSwings([createSwing()], '/strokes');
     await pressButton(EXPAND_BUTTON);
 
     await pressButton(EXPAND_BUTTON);
@@ -77,7 +64,7 @@ describe('measurements', () => {
   });
 
   test('keeps the measurements when the sample file is missing', async () => {
-    await openStoredSwing(createSwing());
+    await renderStoredSwings([createSwing()], '/strokes');
 
     await pressButton(EXPAND_BUTTON);
 
@@ -90,7 +77,8 @@ describe('skeletons', () => {
   test('reads the samples only after a card expands', async () => {
     const services = createFakeServices();
     const readBytes = jest.spyOn(services.fileStorage, 'readBytes');
-    const session = await openStoredSwing(createSwing(), services);
+    const session = await storeSession(services, [createSwing()]);
+    await renderApp(services, `/session/${session.id}/strokes`);
     expect(readBytes).not.toHaveBeenCalled();
 
     await pressButton(EXPAND_BUTTON);
@@ -99,7 +87,7 @@ describe('skeletons', () => {
   });
 
   test('draws three skeletons at one scale', async () => {
-    await openImportedClip(track);
+    await renderAnalyzedClip(track, '/strokes');
 
     await pressButton(EXPAND_BUTTON);
 
@@ -115,17 +103,17 @@ describe('skeletons', () => {
     ['Finish, swing 1', 400],
     [/^Swing 1/, 0],
   ])('the button %s seeks to %d ms from the peak', async (buttonName, offsetMs) => {
-    await openImportedClip(track);
+    await renderAnalyzedClip(track, '/strokes');
     await pressButton(EXPAND_BUTTON);
 
     await pressButton(buttonName);
     await loadVideo(track.durationMs);
 
-    expect(Math.floor(getVideoPlayer().positionMs)).toBe(peakMs + offsetMs);
+    expect(getPositionMs()).toBe(peakMs + offsetMs);
   });
 
   test('nests no button inside another', async () => {
-    await openImportedClip(track);
+    await renderAnalyzedClip(track, '/strokes');
 
     await pressButton(EXPAND_BUTTON);
 
@@ -142,7 +130,7 @@ describe('skeletons', () => {
 
 describe('an ungraded swing', () => {
   test('names the body part that was out of view', async () => {
-    await openImportedClip(removeJoints(track, ['leftAnkle', 'rightAnkle']));
+    await renderAnalyzedClip(removeJoints(track, ['leftAnkle', 'rightAnkle']), '/strokes');
 
     expect(screen.getByText("We couldn't see your legs for enough of this swing.")).toBeOnTheScreen();
   });
@@ -151,13 +139,13 @@ describe('an ungraded swing', () => {
     ['start', { startMs: peakMs - 300 }],
     ['end', { endMs: peakMs + 150 }],
   ])('states that the clip cuts off its %s', async (edge, range) => {
-    await openImportedClip(trimTrack(track, range));
+    await renderAnalyzedClip(trimTrack(track, range), '/strokes');
 
     expect(screen.getByText(new RegExp(`^The clip cuts off the ${edge} of this swing`))).toBeOnTheScreen();
   });
 
   test('marks the phase in which the player was not tracked', async () => {
-    await openImportedClip(removePlayer(track, { startMs: peakMs + 100 }));
+    await renderAnalyzedClip(removePlayer(track, { startMs: peakMs + 100 }), '/strokes');
 
     await pressButton('What we saw, swing 1');
 
@@ -165,7 +153,7 @@ describe('an ungraded swing', () => {
   });
 
   test('shows no measurement', async () => {
-    await openStoredSwing(createUngradedSwing());
+    await renderStoredSwings([createUngradedSwing()], '/strokes');
 
     await pressButton('What we saw, swing 1');
 

@@ -1,11 +1,13 @@
-import { router } from 'expo-router';
-import { act, screen, within } from 'expo-router/testing-library';
+import { screen, within } from 'expo-router/testing-library';
 
 import { analyzeTrack } from '@/src/analysis/analyze-track';
 import { describeScore } from '@/src/format/numbers';
-import { createFakeServices, type FakeServices } from '@/test/fakes/fake-services';
+import type { Session } from '@/src/storage/session-schema';
+import type { FakeServices } from '@/test/fakes/fake-services';
 import { generatePlayerTrack } from '@/test/fixtures/player-track';
-import { advanceTime, importClip, pressButton, relaunchApp, renderApp } from '@/test/support/render-app';
+import { pressCorrectionButton } from '@/test/support/correction-actions';
+import { navigateBack, pressButton, relaunchApp } from '@/test/support/render-app';
+import { renderAnalyzedClip } from '@/test/support/render-session';
 import { selectTab } from '@/test/support/select-tab';
 
 const track = generatePlayerTrack({
@@ -18,20 +20,11 @@ const track = generatePlayerTrack({
 const { swings, summary } = analyzeTrack(track);
 
 let services: FakeServices;
-let sessionPath: string;
+let session: Session;
 
 beforeEach(async () => {
-  services = createFakeServices();
-  const app = await renderApp(services);
-  await importClip(services, track);
-  sessionPath = app.getPathname();
-  await selectTab('Strokes');
+  ({ services, session } = await renderAnalyzedClip(track, '/strokes'));
 });
-
-async function applyCorrection(buttonName: string) {
-  await pressButton(buttonName);
-  await advanceTime(1000);
-}
 
 async function expectMedianScore(score: number | null) {
   await selectTab('Overview');
@@ -40,43 +33,43 @@ async function expectMedianScore(score: number | null) {
 }
 
 describe('an excluded swing', () => {
-  beforeEach(() => applyCorrection('Not a swing, swing 1'));
+  beforeEach(() => pressCorrectionButton('Not a swing, swing 1'));
 
-  test('leaves the median', async () => {
+  test('is omitted from the median', async () => {
     await expectMedianScore(swings[1].score);
   });
 
-  test('leaves the coaching', async () => {
+  test('is omitted from the coaching', async () => {
     await selectTab('Coaching');
 
     expect(within(screen.getByTestId('coaching-focus')).getByText('Leg drive')).toBeOnTheScreen();
     expect(screen.queryByText('Watch swing 1')).toBeNull();
   });
 
-  test('leaves the trend', async () => {
-    await act(async () => router.back());
+  test('is omitted from the trend', async () => {
+    await navigateBack();
 
     expect(screen.getByLabelText(new RegExp(`oldest first: ${swings[1].score} on `))).toBeOnTheScreen();
   });
 
-  test('counts again after Undo', async () => {
-    await applyCorrection('Undo, swing 1');
+  test('is included again after Undo', async () => {
+    await pressCorrectionButton('Undo, swing 1');
 
     expect(screen.getByTestId('swing-card-1')).toBeOnTheScreen();
     await expectMedianScore(summary.medianScore);
   });
 
   test('stays excluded after a relaunch', async () => {
-    await relaunchApp(services, `${sessionPath}/strokes`);
+    await relaunchApp(services, `/session/${session.id}/strokes`);
 
     expect(screen.getByTestId('excluded-swing-1')).toBeOnTheScreen();
     await expectMedianScore(swings[1].score);
   });
 
   test('can be restored after a relaunch', async () => {
-    await relaunchApp(services, `${sessionPath}/strokes`);
+    await relaunchApp(services, `/session/${session.id}/strokes`);
 
-    await applyCorrection('Undo, swing 1');
+    await pressCorrectionButton('Undo, swing 1');
 
     await expectMedianScore(summary.medianScore);
   });
@@ -84,8 +77,8 @@ describe('an excluded swing', () => {
 
 describe('a session whose swings are all excluded', () => {
   beforeEach(async () => {
-    await applyCorrection('Not a swing, swing 1');
-    await applyCorrection('Not a swing, swing 2');
+    await pressCorrectionButton('Not a swing, swing 1');
+    await pressCorrectionButton('Not a swing, swing 2');
   });
 
   test('offers Undo for each swing', () => {
@@ -105,7 +98,7 @@ describe('saving', () => {
   test('disables the button while the write is pending', async () => {
     jest.spyOn(services.keyValueStorage, 'setItem').mockReturnValue(new Promise(() => {}));
 
-    await applyCorrection('Not a swing, swing 1');
+    await pressCorrectionButton('Not a swing, swing 1');
 
     expect(screen.getByRole('button', { name: 'Not a swing, swing 1' })).toBeDisabled();
   });
@@ -113,17 +106,17 @@ describe('saving', () => {
   test('reports a failed exclusion and allows a retry', async () => {
     jest.spyOn(services.keyValueStorage, 'setItem').mockRejectedValue(new Error('Write failed'));
 
-    await applyCorrection('Not a swing, swing 1');
+    await pressCorrectionButton('Not a swing, swing 1');
 
     expect(services.systemDialogs.messages).toMatchObject([{ title: "Couldn't save that change" }]);
     expect(screen.getByRole('button', { name: 'Not a swing, swing 1' })).toBeEnabled();
   });
 
   test('reports a failed Undo and allows a retry', async () => {
-    await applyCorrection('Not a swing, swing 1');
+    await pressCorrectionButton('Not a swing, swing 1');
     jest.spyOn(services.keyValueStorage, 'setItem').mockRejectedValue(new Error('Write failed'));
 
-    await applyCorrection('Undo, swing 1');
+    await pressCorrectionButton('Undo, swing 1');
 
     expect(services.systemDialogs.messages).toMatchObject([{ title: "Couldn't save that change" }]);
     expect(screen.getByRole('button', { name: 'Undo, swing 1' })).toBeEnabled();

@@ -2,22 +2,22 @@ import { screen, within } from 'expo-router/testing-library';
 
 import { analyzeTrack } from '@/src/analysis/analyze-track';
 import { describeScore } from '@/src/format/numbers';
-import { parseKeysOfKind } from '@/src/storage/storage-layout';
-import { createFakeServices, type FakeServices } from '@/test/fakes/fake-services';
+import type { Session } from '@/src/storage/session-schema';
+import type { FakeServices } from '@/test/fakes/fake-services';
 import { generatePlayerTrack } from '@/test/fixtures/player-track';
 import { slowTrack } from '@/test/fixtures/track-timing';
-import { importClip, pressButton, relaunchApp, renderApp } from '@/test/support/render-app';
+import { pressButton, relaunchApp } from '@/test/support/render-app';
+import { renderAnalyzedClip } from '@/test/support/render-session';
 import { selectTab } from '@/test/support/select-tab';
-import { selectVideoSpeed } from '@/test/support/video-speed-actions';
+import { selectVideoSpeed } from '@/test/support/correction-actions';
 
 const realTimeTrack = generatePlayerTrack({ fps: 60 });
 
 let services: FakeServices;
+let session: Session;
 
 beforeEach(async () => {
-  services = createFakeServices();
-  await renderApp(services);
-  await importClip(services, slowTrack(realTimeTrack, 4));
+  ({ services, session } = await renderAnalyzedClip(slowTrack(realTimeTrack, 4)));
 });
 
 test.each(['Overview', 'Charts', 'Strokes', 'Coaching'])('%s asks for the speed', async (tabName) => {
@@ -47,7 +47,7 @@ test('the true speed gives the score of the real-time clip', async () => {
   expect(screen.getByLabelText(describeScore('Form score', expectedScore))).toBeOnTheScreen();
 });
 
-test('"Normal" also answers the question', async () => {
+test('"Normal" replaces the prompt with the Overview', async () => {
   await selectVideoSpeed('Normal');
 
   expect(screen.getByTestId('session-overview')).toBeOnTheScreen();
@@ -65,10 +65,8 @@ test.each([
   { route: '/', testID: 'latest-session-card' },
   { route: '/library', testID: 'session-list-item' },
   { route: '/share/[id]', testID: 'share-card' },
-])('$testID says that the speed is needed after a relaunch', async ({ route, testID }) => {
-  const [{ sessionId }] = parseKeysOfKind(await services.keyValueStorage.getAllKeys(), 'session');
-
-  await relaunchApp(services, route.replace('[id]', sessionId));
+])('$testID states that the speed is needed after a relaunch', async ({ route, testID }) => {
+  await relaunchApp(services, route.replace('[id]', session.id));
 
   expect(within(screen.getByTestId(testID)).getByText('Video speed needed')).toBeOnTheScreen();
 });

@@ -2,15 +2,16 @@ import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 
 import { generatePlayerTrack } from '@/test/fixtures/player-track';
 import { slowTrack } from '@/test/fixtures/track-timing';
-import { advanceTime, pressButton } from '@/test/support/render-app';
+import { pressCorrectionButton } from '@/test/support/correction-actions';
+import { advanceTime, pressButton, selectRadio } from '@/test/support/render-app';
 import { selectTab } from '@/test/support/select-tab';
 import {
   getPositionsMs,
   renderComparison,
+  renderCorrectedSwingComparison,
   renderSwingComparison,
-  selectRadio,
 } from '@/test/support/swing-comparison-actions';
-import { getLinePoints, getVideoPlayers, loadVideo } from '@/test/support/video-actions';
+import { createJointMatcher, getLinePoints, getVideoPlayers, loadVideo } from '@/test/support/video-actions';
 
 /** One swing at 2000 ms. */
 const before = generatePlayerTrack();
@@ -33,14 +34,12 @@ describe('two loaded swings', () => {
     { side: 'before', track: before, peakMs: 2000 },
     { side: 'after', track: after, peakMs: 5000 },
   ])('draws the skeleton of the $side video', ({ side, track, peakMs }) => {
-    const { x, y } = track.frames.find(({ tMs }) => tMs === peakMs)!.people[0].joints.rightKnee!;
-
     const overlay = within(screen.getByTestId(`swing-${side}`)).getByTestId('skeleton-overlay');
 
-    expect(getLinePoints(overlay)).toContainEqual({ x: expect.closeTo(x), y: expect.closeTo(y) });
+    expect(getLinePoints(overlay)).toContainEqual(createJointMatcher(track, 'rightKnee', peakMs));
   });
 
-  test('aligns a chosen swing at its peak', async () => {
+  test('aligns a selected swing at its peak', async () => {
     await pressButton('Play');
     await pressButton(/^After swing/);
 
@@ -108,10 +107,9 @@ describe('two loaded swings', () => {
 });
 
 test('does not select an excluded best swing', async () => {
-  await renderSwingComparison(before, after, async () => {
+  await renderCorrectedSwingComparison(before, after, async () => {
     await selectTab('Strokes');
-    await pressButton('Not a swing, swing 2');
-    await advanceTime(1000);
+    await pressCorrectionButton('Not a swing, swing 2');
   });
 
   expect(getPositionsMs()).toEqual([2000, 1500]);

@@ -2,10 +2,14 @@ import { screen, within } from 'expo-router/testing-library';
 
 import { generatePlayerTrack } from '@/test/fixtures/player-track';
 import { slowTrack, trimTrack } from '@/test/fixtures/track-timing';
-import { advanceTime, pressButton } from '@/test/support/render-app';
-import { getPositionsMs, renderSwingComparison, selectRadio } from '@/test/support/swing-comparison-actions';
+import { advanceTime, pressButton, selectRadio } from '@/test/support/render-app';
+import {
+  getPositionsMs,
+  renderCorrectedSwingComparison,
+  renderSwingComparison,
+} from '@/test/support/swing-comparison-actions';
 import { dragScrubber, getVideoPlayers } from '@/test/support/video-actions';
-import { selectVideoSpeed } from '@/test/support/video-speed-actions';
+import { selectVideoSpeed } from '@/test/support/correction-actions';
 
 /** One swing at 2000 ms. */
 const track = generatePlayerTrack();
@@ -70,7 +74,7 @@ describe('a video that starts 400 ms before its peak', () => {
     await pressButton('Play');
   });
 
-  test('stays on its first frame until that is due', async () => {
+  test('stays on its first frame until the other video is 400 ms before its peak', async () => {
     await advanceTime(200);
 
     expect(getPositionsMs()).toEqual([1500, 0]);
@@ -96,7 +100,7 @@ test('a video that ends inside its swing stays on its last frame', async () => {
 
 describe('an 8× slow-motion video', () => {
   beforeEach(() =>
-    renderSwingComparison(track, slowTrack(generatePlayerTrack({ fps: 120 }), 8), () =>
+    renderCorrectedSwingComparison(track, slowTrack(generatePlayerTrack({ fps: 120 }), 8), () =>
       selectVideoSpeed('8× slow motion'),
     ),
   );

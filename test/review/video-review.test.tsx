@@ -1,17 +1,18 @@
 import * as Haptics from 'expo-haptics';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import type { PoseTrack } from '@/src/analysis/pose-track';
 import { generatePlayerTrack } from '@/test/fixtures/player-track';
 import { trimTrack } from '@/test/fixtures/track-timing';
+import { pressCorrectionButton } from '@/test/support/correction-actions';
 import { advanceTime, pressButton } from '@/test/support/render-app';
 import { selectTab } from '@/test/support/select-tab';
 import {
+  createJointMatcher,
   dragScrubber,
   getLinePoints,
+  getPositionMs,
   getVideoPlayer,
-  loadVideo,
-  renderImportedClip,
+  renderLoadedVideo,
 } from '@/test/support/video-actions';
 
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), selectionAsync: jest.fn() }));
@@ -20,17 +21,6 @@ const threeSwingTrack = generatePlayerTrack({
   durationMs: 10_000,
   strokes: [{ peakMs: 2000 }, { peakMs: 5000 }, { peakMs: 8000 }],
 });
-
-async function openVideo(track: PoseTrack = threeSwingTrack) {
-  await renderImportedClip(track);
-  await selectTab('Video');
-  await loadVideo(track.durationMs);
-  jest.mocked(Haptics.selectionAsync).mockClear();
-}
-
-function getPositionMs() {
-  return Math.floor(getVideoPlayer().positionMs);
-}
 
 async function toggleLoop() {
   fireEvent.press(screen.getByRole('switch', { name: 'Loop this swing' }));
@@ -44,7 +34,10 @@ function expectPlayingBetween(startMs: number, endMs: number) {
 }
 
 describe('frame step', () => {
-  beforeEach(() => openVideo());
+  beforeEach(async () => {
+    await renderLoadedVideo(threeSwingTrack);
+    jest.mocked(Haptics.selectionAsync).mockClear();
+  });
 
   test.each([
     ['Next frame', 2033],
@@ -80,7 +73,7 @@ describe('frame step', () => {
 });
 
 describe('swing step', () => {
-  beforeEach(() => openVideo());
+  beforeEach(() => renderLoadedVideo(threeSwingTrack));
 
   test.each([
     ['Next swing', 8000],
@@ -101,8 +94,7 @@ describe('swing step', () => {
 
   test('skips an excluded swing', async () => {
     await selectTab('Strokes');
-    await pressButton('Not a swing, swing 1');
-    await advanceTime(1000);
+    await pressCorrectionButton('Not a swing, swing 1');
     await selectTab('Video');
 
     await pressButton('Next swing');
@@ -113,7 +105,7 @@ describe('swing step', () => {
 
 describe('loop', () => {
   beforeEach(async () => {
-    await openVideo();
+    await renderLoadedVideo(threeSwingTrack);
     await toggleLoop();
   });
 
@@ -154,7 +146,7 @@ describe('loop', () => {
 });
 
 test('loops a swing that ends with the video', async () => {
-  await openVideo(trimTrack(threeSwingTrack, { endMs: 2401 }));
+  await renderLoadedVideo(trimTrack(threeSwingTrack, { endMs: 2401 }));
 
   await toggleLoop();
   await advanceTime(2800);
@@ -163,12 +155,12 @@ test('loops a swing that ends with the video', async () => {
 });
 
 describe('wrist path', () => {
-  beforeEach(() => openVideo());
+  beforeEach(() => renderLoadedVideo(threeSwingTrack));
 
   test('runs from the start to the end of the current swing', async () => {
-    const expectedPoints = [1300, 2500]
-      .map((timeMs) => threeSwingTrack.frames.find(({ tMs }) => tMs === timeMs)!.people[0].joints.rightWrist!)
-      .map(({ x, y }) => ({ x: expect.closeTo(x), y: expect.closeTo(y) }));
+    const expectedPoints = [1300, 2500].map((timeMs) =>
+      createJointMatcher(threeSwingTrack, 'rightWrist', timeMs),
+    );
 
     await pressButton('Next swing');
 

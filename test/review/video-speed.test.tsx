@@ -3,30 +3,28 @@ import { screen } from 'expo-router/testing-library';
 import { analyzeTrack } from '@/src/analysis/analyze-track';
 import { describeScore } from '@/src/format/numbers';
 import { ServiceError } from '@/src/services/service-error';
-import { createFakeServices, type FakeServices } from '@/test/fakes/fake-services';
+import type { FakeServices } from '@/test/fakes/fake-services';
 import { generatePlayerTrack } from '@/test/fixtures/player-track';
 import { slowTrack } from '@/test/fixtures/track-timing';
-import { advanceTime, importClip, pressButton, relaunchApp, renderApp } from '@/test/support/render-app';
+import { pressButton, relaunchApp } from '@/test/support/render-app';
+import { renderAnalyzedClip } from '@/test/support/render-session';
 import { selectTab } from '@/test/support/select-tab';
-import { REGRADE_DURATION_MS, selectVideoSpeedFromMenu } from '@/test/support/video-speed-actions';
+import { pressCorrectionButton, selectVideoSpeedFromMenu } from '@/test/support/correction-actions';
 
 let services: FakeServices;
-
-beforeEach(async () => {
-  services = createFakeServices();
-  await renderApp(services);
-});
 
 async function relaunchAndOpenSession() {
   await relaunchApp(services);
   await pressButton('Open latest session');
 }
 
-describe('2× slow motion that analysis does not suspect', () => {
+describe('2× slow motion with slowMotionSuspected=false', () => {
   const realTimeTrack = generatePlayerTrack({ fps: 60 });
   const expectedScoreLabel = describeScore('Form score', analyzeTrack(realTimeTrack).swings[0].score);
 
-  beforeEach(() => importClip(services, slowTrack(realTimeTrack, 2)));
+  beforeEach(async () => {
+    ({ services } = await renderAnalyzedClip(slowTrack(realTimeTrack, 2)));
+  });
 
   test('Overview omits the speed while it is normal', () => {
     expect(screen.getByTestId('session-overview')).not.toHaveTextContent(/Video speed/);
@@ -51,6 +49,7 @@ describe('2× slow motion that analysis does not suspect', () => {
 
     await selectVideoSpeedFromMenu('2× slow motion');
 
+    expect(screen.getByLabelText(expectedScoreLabel)).toBeOnTheScreen();
     expect(estimatePose).not.toHaveBeenCalled();
   });
 
@@ -62,7 +61,7 @@ describe('2× slow motion that analysis does not suspect', () => {
     expect(screen.getByRole('radio', { name: '2× slow motion' })).toBeChecked();
   });
 
-  test('the speed and its score survive a relaunch', async () => {
+  test('the speed and its score persist across a relaunch', async () => {
     await selectVideoSpeedFromMenu('2× slow motion');
 
     await relaunchAndOpenSession();
@@ -93,14 +92,15 @@ describe('an excluded swing and a video speed together', () => {
 
   async function excludeFirstSwing() {
     await selectTab('Strokes');
-    await pressButton('Not a swing, swing 1');
-    await advanceTime(REGRADE_DURATION_MS);
+    await pressCorrectionButton('Not a swing, swing 1');
     await selectTab('Overview');
   }
 
-  beforeEach(() => importClip(services, slowTrack(realTimeTrack, 2)));
+  beforeEach(async () => {
+    ({ services } = await renderAnalyzedClip(slowTrack(realTimeTrack, 2)));
+  });
 
-  test('the exclusion survives a relaunch and the re-grade for the speed', async () => {
+  test('the exclusion persists across a relaunch and the re-grade for the speed', async () => {
     await excludeFirstSwing();
     await relaunchAndOpenSession();
 
@@ -109,7 +109,7 @@ describe('an excluded swing and a video speed together', () => {
     expect(screen.getByLabelText(expectedScoreLabel)).toBeOnTheScreen();
   });
 
-  test('the speed survives a relaunch and the re-grade for the exclusion', async () => {
+  test('the speed persists across a relaunch and the re-grade for the exclusion', async () => {
     await selectVideoSpeedFromMenu('2× slow motion');
     await relaunchAndOpenSession();
 
@@ -120,7 +120,7 @@ describe('an excluded swing and a video speed together', () => {
 });
 
 test.each(['Overview', 'Strokes'])('"No swings found" on %s offers the video speed', async (tabName) => {
-  await importClip(services, generatePlayerTrack({ strokes: [] }));
+  await renderAnalyzedClip(generatePlayerTrack({ strokes: [] }));
   await selectTab(tabName);
 
   await pressButton('Video speed');

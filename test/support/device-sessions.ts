@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import { SCORING_VERSION } from '@/src/analysis/analyze-samples';
+import type { PoseTrack } from '@/src/analysis/pose-track';
 import type { Services } from '@/src/services/services';
 import { hasOutdatedScores } from '@/src/sessions/regrade-session';
 import { FORMAT_VERSION } from '@/src/storage/format-version';
@@ -47,19 +48,28 @@ export function waitForRegrades({ library }: AppStores) {
   );
 }
 
-export async function importSession(services: FakeServices, stores: AppStores): Promise<Session> {
-  services.videoPicker.enqueueClip(SINGLE_SWING_TRACK);
+export async function importSession(
+  services: FakeServices,
+  stores: AppStores,
+  track = SINGLE_SWING_TRACK,
+): Promise<Session> {
+  services.videoPicker.enqueueClip(track);
   await stores.analysis.getState().importVideo();
   await waitForAnalysis(stores);
   return getSessions(stores)[0];
 }
 
-/** Returns a fake device with analysed sessions, newest first. Requires real timers. */
-export async function createDeviceWithSessions(sessionCount = 1) {
+/** Returns a fake device with one analysed session per track, last track first. Switches to real timers. */
+export async function createDeviceWithClips(tracks: PoseTrack[]) {
+  jest.useRealTimers();
   const services = createFakeServices();
   const stores = await launchStores(services);
-  for (let index = 0; index < sessionCount; index++) await importSession(services, stores);
+  for (const track of tracks) await importSession(services, stores, track);
   return { services, sessions: getSessions(stores) };
+}
+
+export function createDeviceWithSessions(sessionCount = 1) {
+  return createDeviceWithClips(Array(sessionCount).fill(SINGLE_SWING_TRACK));
 }
 
 /** Overwrites fields of a stored record without validation. */

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
 import type { PoseTrack } from '@/src/analysis/pose-track';
@@ -31,6 +32,30 @@ export async function advanceTime(durationMs: number) {
 export async function pressButton(name: string | RegExp) {
   fireEvent.press(screen.getByRole('button', { name }));
   await advanceTime(0);
+}
+
+/** Presses `button` twice before React renders the result of the first press. */
+export async function pressTwice(button: Parameters<typeof fireEvent.press>[0]) {
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await advanceTime(0);
+}
+
+export async function selectRadio(name: string | RegExp) {
+  fireEvent.press(screen.getByRole('radio', { name }));
+  await advanceTime(0);
+}
+
+/** Navigates back as the system's gesture or button does. */
+export async function navigateBack() {
+  await act(async () => router.back());
+}
+
+/** Returns the default session names on screen, in display order. */
+export function listSessionNames(): string[] {
+  return screen.queryAllByText(/^Session \d+$/).map(({ props }) => props.children);
 }
 
 /** Picks a clip through the capture sheet of the current tab. A null `track` is a file that is not a video. */

@@ -1,39 +1,36 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
-
 import type { PoseTrack } from '@/src/analysis/pose-track';
-import { createFakeServices } from '@/test/fakes/fake-services';
 
-import { advanceTime, importClip, relaunchApp, renderApp } from './render-app';
+import { createDeviceWithClips } from './device-sessions';
+import { relaunchApp, renderApp, selectRadio } from './render-app';
 import { getVideoPlayers, loadVideo } from './video-actions';
 
-export async function selectRadio(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('radio', { name }));
-  await advanceTime(0);
-}
-
-/** Imports both tracks and relaunches on Compare. `correctAfter` runs on the Overview of the second session. */
-export async function renderComparison(
-  before: PoseTrack,
-  after: PoseTrack,
-  correctAfter?: () => Promise<void>,
-) {
-  const services = createFakeServices();
-  await renderApp(services);
-  await importClip(services, before);
-  await relaunchApp(services);
-  await importClip(services, after);
-  await correctAfter?.();
-  await relaunchApp(services, '/compare');
+/** Analyses both tracks without the UI, and launches the app on Compare. */
+export async function renderComparison(before: PoseTrack, after: PoseTrack) {
+  const { services } = await createDeviceWithClips([before, after]);
+  await renderApp(services, '/compare');
   return services;
 }
 
 /** Like `renderComparison`, and resolves in Swings mode with both players loaded. */
-export async function renderSwingComparison(
+export async function renderSwingComparison(before: PoseTrack, after: PoseTrack) {
+  await renderComparison(before, after);
+  await loadSwingsMode(before, after);
+}
+
+/** Like `renderSwingComparison`, after running `correctSession` on the Overview of the session of `after`. */
+export async function renderCorrectedSwingComparison(
   before: PoseTrack,
   after: PoseTrack,
-  correctAfter?: () => Promise<void>,
+  correctSession: () => Promise<void>,
 ) {
-  await renderComparison(before, after, correctAfter);
+  const { services, sessions } = await createDeviceWithClips([before, after]);
+  await renderApp(services, `/session/${sessions[0].id}`);
+  await correctSession();
+  await relaunchApp(services, '/compare');
+  await loadSwingsMode(before, after);
+}
+
+async function loadSwingsMode(before: PoseTrack, after: PoseTrack) {
   await selectRadio('Swings');
   await loadVideo(before.durationMs, after.durationMs);
 }

@@ -3,20 +3,20 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Path } from 'react-native-svg';
 
+import type { JointName } from '@/src/analysis/joints';
 import type { PoseTrack } from '@/src/analysis/pose-track';
 import { TRACK_INSET } from '@/src/components/video/scrubber-scale';
-import { createFakeServices } from '@/test/fakes/fake-services';
 import type { FakeVideoPlayer } from '@/test/fakes/native/video-player';
 
-import { advanceTime, importClip, renderApp } from './render-app';
+import { advanceTime } from './render-app';
+import { renderAnalyzedClip } from './render-session';
 
 const TRACK_WIDTH = 300;
 
-/** Launches the app on a new fake device, and resolves on the Overview of the imported `track`. */
-export async function renderImportedClip(track: PoseTrack) {
-  const services = createFakeServices();
-  await renderApp(services);
-  await importClip(services, track);
+/** Launches the app on the Video tab of the analysed `track`, with its player loaded. */
+export async function renderLoadedVideo(track: PoseTrack) {
+  await renderAnalyzedClip(track, '/video');
+  await loadVideo(track.durationMs);
 }
 
 /** Returns the mounted player, also while its tab is hidden. */
@@ -28,6 +28,10 @@ export function getVideoPlayers(): FakeVideoPlayer[] {
   return screen
     .getAllByTestId('video-view', { includeHiddenElements: true })
     .map(({ props }) => props.player);
+}
+
+export function getPositionMs() {
+  return Math.floor(getVideoPlayer().positionMs);
 }
 
 /** Loads the mounted players, one per duration, and lays out their scrubber. */
@@ -63,3 +67,11 @@ export function getLinePoints(overlay: ReturnType<typeof screen.getByTestId>) {
     .flatMap(({ props }) => [...props.d.matchAll(/[ML](\S+) ([\d.-]+)/g)])
     .map(([, x, y]) => ({ x: Number(x), y: Number(y) }));
 }
+
+/** Returns an asymmetric matcher for the position of the player's joint at `timeMs`, in pixels of the frame. */
+export function createJointMatcher(track: PoseTrack, jointName: JointName, timeMs: number) {
+  const { x, y } = track.frames.find(({ tMs }) => tMs === timeMs)!.people[0].joints[jointName]!;
+  return { x: expect.closeTo(x), y: expect.closeTo(y) };
+}
+
+export { renderImportedClip } from './render-session';
