@@ -1,11 +1,12 @@
-import { act, fireEvent, screen, within } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
 import { State } from 'react-native-gesture-handler';
 
 import { analyzeTrack } from '@/src/analysis/analyze-track';
 import { getScoreColor } from '@/src/theme/score-colors';
+import type { FakeServices } from '@/test/fakes/fake-services';
 import { generatePlayerTrack } from '@/test/fixtures/player-track';
 import { removePlayer } from '@/test/fixtures/track-transforms';
+import { setAppState } from '@/test/support/record-actions';
 import { advanceTime, pressButton, selectRadio } from '@/test/support/render-app';
 import { selectTab } from '@/test/support/select-tab';
 import {
@@ -28,9 +29,10 @@ function getReadout() {
   return within(screen.getByTestId('frame-readout'));
 }
 
+let services: FakeServices;
+
 beforeEach(async () => {
-  jest.mocked(AppState.addEventListener).mockClear();
-  await renderLoadedVideo(track);
+  services = await renderLoadedVideo(track);
 });
 
 describe('playback', () => {
@@ -68,9 +70,7 @@ describe('playback', () => {
   test('pauses when the app enters the background', async () => {
     await pressButton('Play');
 
-    await act(async () => {
-      for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener('background');
-    });
+    await setAppState(services, 'background');
 
     expect(getVideoPlayer().playing).toBe(false);
   });

@@ -15,8 +15,9 @@ const TRACK_WIDTH = 300;
 
 /** Launches the app on the Video tab of the analysed `track`, with its player loaded. */
 export async function renderLoadedVideo(track: PoseTrack) {
-  await renderAnalyzedClip(track, '/video');
+  const { services } = await renderAnalyzedClip(track, '/video');
   await loadVideo(track.durationMs);
+  return services;
 }
 
 /** Returns the mounted player, also while its tab is hidden. */

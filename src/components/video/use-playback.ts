@@ -1,7 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import { useVideoPlayer, type VideoPlayer } from 'expo-video';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+
+import { useServices } from '@/src/services/services-context';
 
 import { createPlaybackStore, type PlaybackStore, type PlaybackTimeline } from './playback-store';
 import type { TransportStore } from './transport';
@@ -25,6 +26,7 @@ export function usePlayback(
 
 /** Pauses `playback` when the route or the app loses focus. */
 export function usePauseOnBlur(playback: TransportStore): void {
+  const { appLifecycle } = useServices();
   const isFocused = useIsFocused();
 
   // A `useFocusEffect` cleanup would also run on unmount, when the released player throws on every call.
@@ -33,11 +35,10 @@ export function usePauseOnBlur(playback: TransportStore): void {
   }, [isFocused, playback]);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState !== 'active') playback.getState().pause();
+    return appLifecycle.subscribe((state) => {
+      if (state !== 'active') playback.getState().pause();
     });
-    return () => subscription.remove();
-  }, [playback]);
+  }, [appLifecycle, playback]);
 }
 
 function configurePlayer(player: VideoPlayer, isMuted: boolean): void {
