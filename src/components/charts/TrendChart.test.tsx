@@ -14,7 +14,6 @@ const CHART_ID = 'trend-chart';
 /** Returns one point every `intervalDays` from 1 January 2027. */
 function createPoints(scores: number[], intervalDays = 1) {
   return scores.map((score, index) => ({
-    sessionId: `session-${index}`,
     createdAt: new Date(2027, 0, 1 + index * intervalDays, 12).toISOString(),
     score,
   }));

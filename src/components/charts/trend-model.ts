@@ -7,7 +7,6 @@ import { colors } from '@/src/theme/colors';
 import type { ChartModel } from './chart-model';
 
 export interface TrendPoint {
-  sessionId: string;
   /** An ISO 8601 timestamp. */
   createdAt: string;
   score: number;

@@ -9,5 +9,5 @@ test('omits a score from an earlier scoringVersion', async () => {
 
   const points = selectTrendPoints([newerSession, { ...olderSession, scoringVersion: SCORING_VERSION - 1 }]);
 
-  expect(points).toEqual([{ sessionId: newerSession.id, createdAt: newerSession.createdAt, score: 60 }]);
+  expect(points).toEqual([{ createdAt: newerSession.createdAt, score: 60 }]);
 });

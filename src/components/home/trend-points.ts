@@ -9,8 +9,8 @@ import type { Session } from '@/src/storage/session-schema';
 export function selectTrendPoints(sessions: readonly Session[]): TrendPoint[] {
   return sessions
     .filter(({ status, scoringVersion }) => status === 'ready' && scoringVersion === SCORING_VERSION)
-    .flatMap(({ id, createdAt, medianScore }) =>
-      medianScore === null ? [] : [{ sessionId: id, createdAt, score: medianScore }],
+    .flatMap(({ createdAt, medianScore }) =>
+      medianScore === null ? [] : [{ createdAt, score: medianScore }],
     )
     .reverse();
 }
