@@ -3,6 +3,7 @@ import { generateSampleTrack, SAMPLE_PEAK_TIMES_MS } from '@/test/fixtures/sampl
 import { removePlayer, swapLeftRight } from '@/test/fixtures/track-transforms';
 import { analyzeTrack, trackPlayer } from './analyze-track';
 import { getFrameSample } from './frame-samples';
+import { SWING_TYPES } from './types';
 
 test('the sample track has four graded right-arm groundstrokes', () => {
   const expectedSwings = SAMPLE_PEAK_TIMES_MS.map((peakMs, index) => ({
@@ -76,4 +77,11 @@ test.each([
 
 test.each([60, 120, 240])('a %i fps track is sampled 60 times per second', (fps) => {
   expect(trackPlayer(generatePlayerTrack({ fps, strokes: [], durationMs: 1000 })).frameCount).toBe(60);
+});
+
+test.each(SWING_TYPES)('a handedHint opposite to a %s changes only hittingArm', (type) => {
+  const track = generatePlayerTrack({ strokes: [{ peakMs: 3000, type }] });
+  const [swing] = analyzeTrack(track).swings;
+
+  expect(analyzeTrack(track, { handedHint: 'left' }).swings).toEqual([{ ...swing, hittingArm: 'left' }]);
 });

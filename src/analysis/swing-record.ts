@@ -20,7 +20,7 @@ export function createSwingRecord(
   { sessionId, index, timeline: { timesMs, slowMotionFactor }, corrections }: SwingContext,
 ): Swing {
   const toVideoTimeMs = (realTimeMs: number): number =>
-    Math.round(clamp(realTimeMs, 0, timesMs[timesMs.length - 1]) * slowMotionFactor);
+    Math.round(clamp(realTimeMs, timesMs[0], timesMs[timesMs.length - 1]) * slowMotionFactor);
   return {
     id: `${sessionId}-${index}`,
     sessionId,

@@ -1,5 +1,5 @@
 import { MIN_TRACKED_FRACTION } from './scoring/grade-swing';
-import { SWING_WINDOW } from './swing-window';
+import { SWING_DURATION_MS, SWING_WINDOW } from './swing-window';
 import type { SlowMotionFactor, Swing } from './types';
 
 export type ClipEdge = 'start' | 'end';
@@ -11,7 +11,7 @@ export type ClipEdge = 'start' | 'end';
 export function findTruncatingEdge(swing: Swing, slowMotionFactor: SlowMotionFactor): ClipEdge | null {
   const missingStartMs = (swing.startMs - swing.peakMs) / slowMotionFactor - SWING_WINDOW.startMs;
   const missingEndMs = SWING_WINDOW.endMs - (swing.endMs - swing.peakMs) / slowMotionFactor;
-  const truncatedFraction = (missingStartMs + missingEndMs) / (SWING_WINDOW.endMs - SWING_WINDOW.startMs);
+  const truncatedFraction = (missingStartMs + missingEndMs) / SWING_DURATION_MS;
   const recordedFraction = 1 - truncatedFraction;
   const gapFraction = recordedFraction - swing.trackedFraction;
 

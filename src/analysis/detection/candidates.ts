@@ -8,7 +8,12 @@ import {
   type FrameRange,
 } from '@/src/analysis/series/series';
 import { computeMaximum } from '@/src/analysis/series/statistics';
-import { findFrameRange, type TimeWindow } from '@/src/analysis/series/timeline';
+import {
+  findFrameRange,
+  isContiguousFrame,
+  type Timeline,
+  type TimeWindow,
+} from '@/src/analysis/series/timeline';
 import { computeExtent, type VectorSeries } from '@/src/analysis/series/vectors';
 import type { Arm } from '@/src/analysis/types';
 import type { WristMotion } from './wrist-motion';
@@ -56,12 +61,17 @@ function isTurningFast(
   return turnPx >= MIN_TURN_TORSO * localTorsoLength[peakIndex];
 }
 
-function isSwingPath(position: VectorSeries, range: FrameRange, minTravelTorso: number): boolean {
-  const { x, y } = position;
+function isSwingPath(
+  position: VectorSeries,
+  timeline: Timeline,
+  range: FrameRange,
+  minTravelTorso: number,
+): boolean {
   const travelTorso = computeExtent(position, range);
   if (travelTorso < minTravelTorso) return false;
+  // A step across missing frames is not a single-frame step.
   const stepsTorso = mapFrameRange({ ...range, startIndex: range.startIndex + 1 }, (index) =>
-    Math.hypot(x[index] - x[index - 1], y[index] - y[index - 1]),
+    isContiguousFrame(timeline, index) ? computeDistance(position, index - 1, position, index) : 0,
   );
   return computeMaximum(stepsTorso) <= MAX_SINGLE_FRAME_TRAVEL_SHARE * travelTorso;
 }
@@ -109,7 +119,7 @@ export function createCandidate(peak: SpeedPeak, body: BodySeries, motion: Wrist
 
   const { position } = motion[fasterArm];
   const range = findFrameRange(body.timeline, peakIndex, TRAVEL_WINDOW);
-  if (!isSwingPath(position, range, requiredShare * MIN_WRIST_TRAVEL_TORSO)) return null;
+  if (!isSwingPath(position, body.timeline, range, requiredShare * MIN_WRIST_TRAVEL_TORSO)) return null;
   if (isWristSwap(motion, findFrameRange(body.timeline, peakIndex, SWAP_WINDOW))) return null;
 
   const wasWristMissing = position.x.subarray(range.startIndex, peakIndex).some(Number.isNaN);

@@ -129,13 +129,11 @@ test('a fast backswing is merged into its stroke', () => {
   expect(detectMovements([backswing, { peakMs: 2000 }])).toMatchObject([{ peakMs: 2000 }]);
 });
 
-test('two complete strokes 800 ms apart are separate swings', () => {
-  const recovery = { peakMs: 1600, distancePx: -200, durationMs: 500 };
+test.each([700, 800])('two complete strokes %i ms apart are separate swings', (intervalMs) => {
+  const strokes = [{ peakMs: 1200 }, { peakMs: 1200 + intervalMs }];
+  const recovery = { peakMs: 1200 + intervalMs / 2, distancePx: -200, durationMs: intervalMs - 300 };
 
-  expect(detectMovements([{ peakMs: 1200 }, recovery, { peakMs: 2000 }])).toMatchObject([
-    { peakMs: 1200 },
-    { peakMs: 2000 },
-  ]);
+  expect(detectMovements([...strokes, recovery])).toMatchObject(strokes);
 });
 
 test('a swing whose wrist is missing for 200 ms around the peak is still detected', () => {
@@ -153,4 +151,13 @@ test.each([
 
 test('handedHint overrides the inferred arm', () => {
   expect(detectMovements([{ peakMs: 2000 }], { handedHint: 'left' })).toMatchObject([{ hittingArm: 'left' }]);
+});
+
+test('the other wrist is not measured when the wrist of handedHint is missing', () => {
+  const getPose = (timeMs) => ({
+    leftWrist: null,
+    rightWrist: [600 + computeDisplacement(timeMs, { peakMs: 2000 }), 450],
+  });
+
+  expect(detectFigureSwings(getPose, 'left')).toMatchObject([{ racketArms: ['left'] }]);
 });

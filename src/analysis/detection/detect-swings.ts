@@ -2,7 +2,7 @@ import type { BodySeries } from '@/src/analysis/body/body-series';
 import { mapInStages, type Stages } from '@/src/analysis/stages';
 import { ARMS, type Arm, type HandedHint, type SwingType } from '@/src/analysis/types';
 import { findSpeedPeaks } from './candidates';
-import { collectArmEvidence, inferHittingArm } from './hitting-arm';
+import { collectArmEvidence, inferHittingArm, selectMeasuredArm } from './hitting-arm';
 import { mergeCandidates } from './merge-candidates';
 import { findNearbyStrokes, removeIncidentalMovements } from './nearby-strokes';
 import { removeRampMovements } from './speed-ramp';
@@ -14,8 +14,10 @@ export interface DetectedSwing {
   peakMs: number;
   type: SwingType;
   hittingArm: Arm;
+  /** Equals `hittingArm`, unless `handedHint` names the arm that did not swing. */
+  measuredArm: Arm;
   /**
-   * The arms that hold the racket: `hittingArm`, or both in a two-handed swing.
+   * The arms that hold the racket: `measuredArm`, or both in a two-handed swing.
    * Empty when the body hid the forward swing, which leaves the swing ungraded.
    */
   racketArms: readonly Arm[];
@@ -39,7 +41,8 @@ export function* detectSwings(
     const hittingArm =
       handedHint === 'auto' ? inferHittingArm(stroke, findNearbyStrokes(strokes, stroke)) : handedHint;
     const type = servingArm ? 'serve' : 'groundstroke';
-    const racketArms = isTwoHanded ? ARMS : [hittingArm];
-    return { peakIndex, peakMs, type, hittingArm, racketArms: isHidden ? [] : racketArms };
+    const measuredArm = selectMeasuredArm(stroke, hittingArm, motion);
+    const racketArms = isTwoHanded ? ARMS : [measuredArm];
+    return { peakIndex, peakMs, type, hittingArm, measuredArm, racketArms: isHidden ? [] : racketArms };
   });
 }

@@ -61,8 +61,26 @@ export function collectArmEvidence(stroke: Stroke, body: BodySeries, motion: Wri
   return { armVote: isTwoHanded ? computeBackhandVote(stroke, body, motion) : speedVote, isTwoHanded };
 }
 
-/** Returns the arm of a decisive `stroke`, or else of the sum of `nearbyStrokes`. A tie gives the right arm. */
+function hasDecisiveVote({ armVote }: ArmEvidence): boolean {
+  return Math.abs(armVote) >= MIN_DECISIVE_VOTE;
+}
+
+/** An `armVote` of 0 gives the right arm. */
+function getVotedArm(armVote: number): Arm {
+  return armVote >= 0 ? 'right' : 'left';
+}
+
+/** Returns the arm of a decisive `stroke`, or else of the summed votes of `nearbyStrokes`. */
 export function inferHittingArm(stroke: ArmEvidence, nearbyStrokes: readonly ArmEvidence[]): Arm {
-  const voters = Math.abs(stroke.armVote) >= MIN_DECISIVE_VOTE ? [stroke] : nearbyStrokes;
-  return voters.reduce((sum, { armVote }) => sum + armVote, 0) >= 0 ? 'right' : 'left';
+  const voters = hasDecisiveVote(stroke) ? [stroke] : nearbyStrokes;
+  return getVotedArm(voters.reduce((sum, { armVote }) => sum + armVote, 0));
+}
+
+/**
+ * Returns the arm to measure. It differs from `hittingArm` only when `handedHint` names the free arm: the vote of
+ * `stroke` is decisive for the other arm, and the wrist of `hittingArm` is present and slower at the peak.
+ */
+export function selectMeasuredArm(stroke: Stroke & ArmEvidence, hittingArm: Arm, motion: WristMotion): Arm {
+  const isSlowerArm = motion[hittingArm].speed[stroke.peakIndex] < stroke.speedTorsoPerSec;
+  return isSlowerArm && hasDecisiveVote(stroke) ? getVotedArm(stroke.armVote) : hittingArm;
 }

@@ -51,3 +51,16 @@ test('a clip without a ramp keeps a much faster stroke at its end', () => {
 
   expect(analyzeWithFactor(slowedTrack, 4).swings).toHaveLength(2);
 });
+
+describe('a ramped clip whose track changes in the first real-time end', () => {
+  const distantTrack = generatePlayerTrack({ strokes: [], durationMs: 500, cameraDistanceM: 14 });
+  const joinedTrack = concatenateTracks(distantTrack, createRampedTrack(4));
+
+  test('is suspected', () => {
+    expect(analyzeTrack(joinedTrack).summary.slowMotionSuspected).toBe(true);
+  });
+
+  test('lists only the slowed stroke once the factor is stated', () => {
+    expect(analyzeWithFactor(joinedTrack, 4).swings).toHaveLength(1);
+  });
+});

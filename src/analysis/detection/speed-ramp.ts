@@ -17,12 +17,19 @@ const MAX_STROKE_SPEED_RATIO = 1.5;
 const SMOOTHING_VIDEO_MS = 167;
 const PEAK_WINDOW: TimeWindow = { startMs: -100, endMs: 100 };
 
-/** Returns the frames that are slowed in a slow-motion video with or without a speed ramp. */
-export function findSlowedRange(timeline: Timeline): FrameRange {
-  const { timesMs, slowMotionFactor } = timeline;
-  const durationMs = timesMs[timesMs.length - 1] - timesMs[0];
-  const rampMs = Math.max(MAX_RAMP_VIDEO_MS / slowMotionFactor, MAX_RAMP_DURATION_SHARE * durationMs);
-  return findFrameRange(timeline, 0, { startMs: rampMs, endMs: durationMs - rampMs });
+/** Returns the frames, of every track, that are slowed in a slow-motion video with or without a speed ramp. */
+export function findSlowedRange({ timesMs, slowMotionFactor }: Timeline): FrameRange {
+  const firstTimeMs = timesMs[0];
+  const lastTimeMs = timesMs[timesMs.length - 1];
+  const rampMs = Math.max(
+    MAX_RAMP_VIDEO_MS / slowMotionFactor,
+    MAX_RAMP_DURATION_SHARE * (lastTimeMs - firstTimeMs),
+  );
+  let startIndex = 0;
+  while (timesMs[startIndex] < firstTimeMs + rampMs) startIndex++;
+  let endIndex = startIndex;
+  while (timesMs[endIndex] <= lastTimeMs - rampMs) endIndex++;
+  return { startIndex, endIndex };
 }
 
 /**

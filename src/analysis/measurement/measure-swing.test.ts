@@ -27,7 +27,7 @@ describe('serve', () => {
   });
 
   test('a raised hitting shoulder is no tilt', () => {
-    const { measurements } = measureFigure(getTiltedShoulders, { type: 'serve', hittingArm: 'left' });
+    const { measurements } = measureFigure(getTiltedShoulders, { type: 'serve', measuredArm: 'left' });
 
     expect(measurements.trophyTiltDeg).toBe(0);
   });

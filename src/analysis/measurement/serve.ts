@@ -11,11 +11,11 @@ const TROPHY_WINDOW: TimeWindow = { startMs: -700, endMs: 0 };
 const REACH_WINDOW: TimeWindow = { startMs: -300, endMs: 300 };
 
 /** Returns the largest angle by which the hitting shoulder is below the other before the peak, in degrees. */
-export function measureTrophyTilt({ peakIndex, hittingArm }: DetectedSwing, body: BodySeries): number {
+export function measureTrophyTilt({ peakIndex, measuredArm }: DetectedSwing, body: BodySeries): number {
   const { x, y } = body.shoulderVector;
   const range = findFrameRange(body.timeline, peakIndex, TROPHY_WINDOW);
   const maxDrop = computeMaximum(
-    mapFrameRange(range, (index) => (hittingArm === 'right' ? y[index] : -y[index])),
+    mapFrameRange(range, (index) => (measuredArm === 'right' ? y[index] : -y[index])),
   );
   const maxLength = computeMaximum(mapFrameRange(range, (index) => Math.hypot(x[index], y[index])));
   const shoulderWidth = Math.max(maxLength, MIN_SHOULDER_WIDTH_TORSO * measureTorsoLength(body, peakIndex));
@@ -23,8 +23,8 @@ export function measureTrophyTilt({ peakIndex, hittingArm }: DetectedSwing, body
 }
 
 /** Returns the greatest height of the hitting wrist above the head, in torsos. */
-export function measureReach({ peakIndex, hittingArm }: DetectedSwing, body: BodySeries): number {
+export function measureReach({ peakIndex, measuredArm }: DetectedSwing, body: BodySeries): number {
   const range = findFrameRange(body.timeline, peakIndex, REACH_WINDOW);
-  const heightPx = findMaximum(body.wristHeightTorso[hittingArm], range).value * body.medianTorsoLength;
+  const heightPx = findMaximum(body.wristHeightTorso[measuredArm], range).value * body.medianTorsoLength;
   return heightPx / measureTorsoLength(body, peakIndex);
 }

@@ -3,8 +3,14 @@ import type { DetectedSwing } from '@/src/analysis/detection/detect-swings';
 import type { JointName } from '@/src/analysis/joints';
 import { createRecord } from '@/src/analysis/records';
 import type { FrameRange } from '@/src/analysis/series/series';
-import { findFrameRange, type Timeline, type TimeWindow } from '@/src/analysis/series/timeline';
-import { SWING_WINDOW } from '@/src/analysis/swing-window';
+import { clamp } from '@/src/analysis/series/statistics';
+import {
+  findFrameRange,
+  isContiguousFrame,
+  type Timeline,
+  type TimeWindow,
+} from '@/src/analysis/series/timeline';
+import { SWING_DURATION_MS, SWING_WINDOW } from '@/src/analysis/swing-window';
 import { BODY_PARTS, type BodyPart } from '@/src/analysis/types';
 
 /**
@@ -33,25 +39,29 @@ function getScoringJoints({ racketArms }: DetectedSwing): Record<BodyPart, Joint
   };
 }
 
-/** Returns the share of the window that lies inside the swing's track. */
+/** Returns the share of the window that lies between contiguous frames of the swing's track. */
 function computeRecordedFraction(
-  { timesMs, trackIds }: Timeline,
-  { peakIndex, peakMs }: DetectedSwing,
+  timeline: Timeline,
+  peakMs: number,
   { startIndex, endIndex }: FrameRange,
 ): number {
-  const trackId = trackIds[peakIndex];
-  const startMs = trackIds[startIndex - 1] === trackId ? SWING_WINDOW.startMs : timesMs[startIndex] - peakMs;
-  const endMs = trackIds[endIndex] === trackId ? SWING_WINDOW.endMs : timesMs[endIndex - 1] - peakMs;
-  return (endMs - startMs) / (SWING_WINDOW.endMs - SWING_WINDOW.startMs);
+  const getOffsetMs = (index: number): number =>
+    clamp(timeline.timesMs[index] - peakMs, SWING_WINDOW.startMs, SWING_WINDOW.endMs);
+  let recordedMs = 0;
+  // Includes `endIndex`, because the interval that ends at that frame starts inside the window.
+  for (let index = startIndex; index <= endIndex; index++) {
+    if (isContiguousFrame(timeline, index)) recordedMs += getOffsetMs(index) - getOffsetMs(index - 1);
+  }
+  return recordedMs / SWING_DURATION_MS;
 }
 
-/** The part of a window beyond a scene cut or an end of the clip counts as untracked. */
+/** A part of the window that has no frames, or lies beyond a scene cut or an end of the clip, counts as untracked. */
 export function measureTrackingCoverage(
   swing: DetectedSwing,
   { joints, timeline }: BodySeries,
 ): TrackingCoverage {
   const { startIndex, endIndex } = findFrameRange(timeline, swing.peakIndex, SWING_WINDOW);
-  const recordedFraction = computeRecordedFraction(timeline, swing, { startIndex, endIndex });
+  const recordedFraction = computeRecordedFraction(timeline, swing.peakMs, { startIndex, endIndex });
   const wristRange = findFrameRange(timeline, swing.peakIndex, WRIST_WINDOW);
   const scoringJoints = getScoringJoints(swing);
 

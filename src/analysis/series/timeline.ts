@@ -1,6 +1,9 @@
 import { getSampleTimeMs, getTrackId, type JointSamples } from '@/src/analysis/joint-samples';
 import { createSeries, type FrameRange, type Series } from './series';
 
+/** The frame interval at 8 fps. A longer interval means that frames are missing. */
+const MAX_FRAME_INTERVAL_MS = 125;
+
 export interface Timeline {
   /** Real time of each frame, ascending: video time divided by `slowMotionFactor`. */
   timesMs: Series;
@@ -37,4 +40,11 @@ export function findFrameRange(
   let endIndex = startIndex;
   while (trackIds[endIndex] === trackId && timesMs[endIndex] <= endMs) endIndex++;
   return { startIndex, endIndex };
+}
+
+/** Returns true when the frame at `index` follows one of the same track within `MAX_FRAME_INTERVAL_MS`. */
+export function isContiguousFrame({ timesMs, trackIds }: Timeline, index: number): boolean {
+  return (
+    trackIds[index] === trackIds[index - 1] && timesMs[index] - timesMs[index - 1] <= MAX_FRAME_INTERVAL_MS
+  );
 }
