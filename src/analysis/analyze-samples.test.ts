@@ -49,7 +49,7 @@ describe('slow motion', () => {
     });
   });
 
-  test('a stated factor of 1 clears the suspicion', () => {
+  test('a stated factor of 1 clears slowMotionSuspected', () => {
     expect(analyzeWithCorrections(slowMotionTrack, { slowMotionFactor: 1 }).summary.slowMotionSuspected).toBe(
       false,
     );
@@ -73,8 +73,8 @@ describe('slow motion', () => {
   });
 
   test('a long slow-motion clip with scene cuts is suspected', () => {
-    const shot = trimTrack(slowMotionTrack, { startMs: 6000, endMs: 10_000 });
-    const longTrack = Array(20).fill(shot).reduce(concatenateTracks);
+    const sceneTrack = trimTrack(slowMotionTrack, { startMs: 6000, endMs: 10_000 });
+    const longTrack = Array(20).fill(sceneTrack).reduce(concatenateTracks);
 
     expect(analyzeWithCorrections(longTrack).summary.slowMotionSuspected).toBe(true);
   });

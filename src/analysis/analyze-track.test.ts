@@ -31,7 +31,7 @@ test.each([
     { type: 'serve', reachTorso: 0.2 },
     { type: 'serve', hittingArm: 'right' },
   ],
-  ['a gentle forehand', { speed: 5 }, { type: 'groundstroke', hittingArm: 'right' }],
+  ['a low-speed forehand', { speed: 5 }, { type: 'groundstroke', hittingArm: 'right' }],
   [
     'a serve after three ball bounces',
     { type: 'serve', ballBounceCount: 3 },
@@ -61,7 +61,7 @@ describe('a left/right swap of three frames', () => {
 });
 
 test.each([
-  ['a waiting player', generatePlayerTrack({ strokes: [] })],
+  ['an idle player', generatePlayerTrack({ strokes: [] })],
   ['a walking player', generatePlayerTrack({ strokes: [], walk: { direction: 'sideways' } })],
   ['a track without a person', removePlayer(generatePlayerTrack())],
   ['a track of one frame', generatePlayerTrack({ strokes: [], durationMs: 1 })],

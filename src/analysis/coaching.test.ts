@@ -13,11 +13,12 @@ function listCoaching(medians) {
   return buildCoaching({ ...NO_MEDIANS, ...medians }).map(({ kind, component }) => `${kind} ${component}`);
 }
 
-test('a strength starts at 70 and a focus item below 50', () => {
-  expect(listCoaching({ turn: 70, legDrive: 69.4, bodyLed: 50, handSpeed: 49.4 })).toEqual([
-    'strength turn',
-    'focus handSpeed',
-  ]);
+test('a strength starts at a median of 70', () => {
+  expect(listCoaching({ turn: 70, legDrive: 69.4 })).toEqual(['strength turn']);
+});
+
+test('a focus item starts below a median of 50', () => {
+  expect(listCoaching({ bodyLed: 50, handSpeed: 49.4 })).toEqual(['focus handSpeed']);
 });
 
 test('applies the thresholds to the unrounded median', () => {

@@ -91,5 +91,5 @@ export function findLowestComponent(medians: ComponentMedians): ComponentName | 
 /** Returns the advice for a session that has no focus item, or null when no component was measured. */
 export function buildNextStep(medians: ComponentMedians): Advice | null {
   const component = findLowestComponent(medians);
-  return component && { component, text: NEXT_STEP_TEMPLATES[component] };
+  return component === null ? null : { component, text: NEXT_STEP_TEMPLATES[component] };
 }

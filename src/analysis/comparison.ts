@@ -33,7 +33,7 @@ export interface ValueComparison {
   delta: number | null;
 }
 
-export interface SessionComparison {
+interface SessionComparison {
   score: ValueComparison;
   components: Record<(typeof COMPARED_COMPONENT_NAMES)[number], ValueComparison>;
   swingAngles: Record<(typeof COMPARED_SWING_ANGLE_NAMES)[number], ValueComparison>;

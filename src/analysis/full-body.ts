@@ -1,9 +1,9 @@
-import { isJointPresent, type JointName, type Person, type Size } from './joints';
+import { HEAD_JOINT_NAMES, isJointPresent, type JointName, type Person, type Size } from './joints';
 import { createPlayerTracker } from './player-tracker';
 
 /** One joint of each group is sufficient, because a side-on player occludes the far side of the body. */
 const REQUIRED_JOINT_GROUPS: readonly (readonly JointName[])[] = [
-  ['nose', 'leftEye', 'rightEye', 'leftEar', 'rightEar'],
+  HEAD_JOINT_NAMES,
   ['leftShoulder', 'rightShoulder'],
   ['leftHip', 'rightHip'],
   ['leftKnee', 'rightKnee'],

@@ -23,6 +23,8 @@ export const JOINT_NAMES = [
 
 export type JointName = (typeof JOINT_NAMES)[number];
 
+export const HEAD_JOINT_NAMES: readonly JointName[] = ['nose', 'leftEye', 'rightEye', 'leftEar', 'rightEar'];
+
 export const MIN_JOINT_CONFIDENCE = 0.3;
 
 /** Pixels of the upright video frame, with the origin at the top left. */

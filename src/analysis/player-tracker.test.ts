@@ -28,7 +28,7 @@ test('stays with the player when a larger person appears', () => {
   expect(frame).toEqual({ tMs: 33, trackId: 0, person: player });
 });
 
-test('leaves a person in the background for one who is 2.5 times as tall', () => {
+test('switches from a background person to one who is 2.5 times as tall', () => {
   const distantPerson = createBoxedPerson({ x: 700, width: 40, height: 80 });
 
   const [, frame] = trackFrames([
@@ -39,7 +39,7 @@ test('leaves a person in the background for one who is 2.5 times as tall', () =>
   expect(frame).toEqual({ tMs: 33, trackId: 1, person: player });
 });
 
-test('selects nobody while the player is undetected for up to 1000 ms', () => {
+test('returns a null person while the player is undetected for up to 1000 ms', () => {
   const [, frame] = trackFrames([
     [0, player],
     [1000, largerBystander],

@@ -11,15 +11,15 @@ import { computeCenterDistance, computeIntersectionOverUnion, roundRectToFloat32
 import { findMaxBy } from './series/statistics';
 
 const MIN_INTERSECTION_OVER_UNION = 0.3;
-/** How long a lost player may stay undetected before another person is selected. */
+/** How long the player may stay undetected before another person is selected. */
 const REACQUISITION_TIMEOUT_MS = 1000;
 /** A reacquired box is within this many box heights of the last one, and within this ratio of its height. */
 const MAX_REACQUISITION_DISTANCE_HEIGHTS = 0.75;
 const MAX_REACQUISITION_HEIGHT_RATIO = 1.5;
-/** A tracked person is in the background when the clearest person is this many times as tall. */
+/** A tracked person is in the background when the top-ranked person is this many times as tall. */
 const MIN_FOREGROUND_HEIGHT_RATIO = 2.5;
 
-export interface PlayerTracker {
+interface PlayerTracker {
   /** Selects the player among `frame.people`. Frames must arrive in ascending time. */
   trackFrame(frame: PoseFrame): TrackedFrame;
 }
@@ -53,18 +53,18 @@ function findLastDetection(samples: JointSamples): LastDetection | null {
 }
 
 function selectPlayer({ tMs, people }: PoseFrame, lastDetection: LastDetection | null): TrackedFrame {
-  const clearestPerson = findMaxBy(people, computeSelectionScore);
-  if (!lastDetection) return { tMs, trackId: 0, person: clearestPerson };
+  const topRankedPerson = findMaxBy(people, computeSelectionScore);
+  if (!lastDetection) return { tMs, trackId: 0, person: topRankedPerson };
 
   const { trackId, box } = lastDetection;
-  if (!clearestPerson) return { tMs, trackId, person: null };
+  if (!topRankedPerson) return { tMs, trackId, person: null };
 
-  const newTrackFrame = { tMs, trackId: trackId + 1, person: clearestPerson };
+  const newTrackFrame = { tMs, trackId: trackId + 1, person: topRankedPerson };
   const overlappingPerson = findOverlappingPerson(people, box);
   if (overlappingPerson) {
-    // A player who enters the frame late takes the track from a person on another court.
+    // A player who enters the frame late replaces a tracked person on another court.
     const trackedHeight = Math.max(box.height, overlappingPerson.box.height);
-    const isInBackground = clearestPerson.box.height >= MIN_FOREGROUND_HEIGHT_RATIO * trackedHeight;
+    const isInBackground = topRankedPerson.box.height >= MIN_FOREGROUND_HEIGHT_RATIO * trackedHeight;
     return isInBackground ? newTrackFrame : { tMs, trackId, person: overlappingPerson };
   }
 

@@ -6,23 +6,20 @@ import { runStages } from './stages';
 
 const metrics = runStages(computeFrameMetrics(createFigureBody(() => ({ leftElbow: null }))));
 
-test('an ungraded swing is counted but has no effect on the median', () => {
+describe('an ungraded swing', () => {
   const swings = [createSwing({ score: 40 }), createSwing({ score: 80 }), createUngradedSwing()];
 
-  expect(summarizeSession(swings, metrics)).toMatchObject({
-    medianScore: 60,
-    swingCount: 3,
-    gradedSwingCount: 2,
+  test('counts in swingCount only', () => {
+    expect(summarizeSession(swings, metrics)).toMatchObject({ swingCount: 3, gradedSwingCount: 2 });
+  });
+
+  test('has no effect on medianScore', () => {
+    expect(summarizeSession(swings, metrics).medianScore).toBe(60);
   });
 });
 
-test('an excluded swing affects neither the counts, the median nor the coaching', () => {
-  expect(summarizeSession([createSwing({ excluded: true })], metrics)).toMatchObject({
-    medianScore: null,
-    swingCount: 0,
-    gradedSwingCount: 0,
-    coaching: [],
-  });
+test('an excluded swing has no effect on the summary', () => {
+  expect(summarizeSession([createSwing({ excluded: true })], metrics)).toEqual(summarizeSession([], metrics));
 });
 
 test('the turn of a serve has no effect on the turn median', () => {

@@ -4,13 +4,12 @@ import { slowTrack, trimTrack } from '@/test/fixtures/track-timing';
 import { removeJoints, removePlayer } from '@/test/fixtures/track-transforms';
 
 import { analyzeTrack, trackPlayer } from './analyze-track';
-import type { PoseTrack } from './pose-track';
 import { findSwingPhases } from './swing-phases';
 
 const track = generatePlayerTrack({ strokes: [{ peakMs: 2000 }] });
 const swing = createSwing({ peakMs: 2000 });
 
-function createSamples(poseTrack: PoseTrack) {
+function createSamples(poseTrack) {
   return { ...trackPlayer(poseTrack), metrics: analyzeTrack(poseTrack).metrics };
 }
 

@@ -43,7 +43,7 @@ export function findSwingPhases(
   });
 }
 
-/** Returns the sample with the most joints within `toleranceMs` of `targetMs`. The nearest one wins a tie. */
+/** Returns the sample with the most joints within `toleranceMs` of `targetMs`. A tie returns the nearest. */
 function findBestTrackedSample(
   samples: SessionSamples,
   targetMs: number,

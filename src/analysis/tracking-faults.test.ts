@@ -14,7 +14,7 @@ describe('a player who enters the frame late', () => {
     expect(analyzeTrack(removePlayer(track, { endMs: 1500 })).swings).toMatchObject([unchangedSwing]);
   });
 
-  test('takes the track from a distant person', () => {
+  test('replaces a distant person as the tracked player', () => {
     const lateTrack = removePlayer(addBystander(track, { scale: 0.3 }), { endMs: 1500 });
 
     expect(analyzeTrack(lateTrack).swings).toMatchObject([{ score: similarScore }]);
@@ -22,9 +22,9 @@ describe('a player who enters the frame late', () => {
 });
 
 test('tracking stays with a player who is undetected for 100 ms beside a larger bystander', () => {
-  const crowdedTrack = addBystander(track, { startMs: 500, scale: 1.3 });
+  const bystanderTrack = addBystander(track, { startMs: 500, scale: 1.3 });
 
-  const { swings } = analyzeTrack(removePlayer(crowdedTrack, { startMs: 1000, endMs: 1100 }));
+  const { swings } = analyzeTrack(removePlayer(bystanderTrack, { startMs: 1000, endMs: 1100 }));
 
   expect(swings).toMatchObject([unchangedSwing]);
 });
@@ -56,7 +56,7 @@ test('a 2 s clip with one swing gets a similar score', () => {
   expect(analyzeTrack(shortTrack).swings).toMatchObject([{ score: similarScore }]);
 });
 
-test('a swing that the end of the clip cuts off is listed as ungraded', () => {
+test('a swing that the end of the clip truncates is listed as ungraded', () => {
   expect(analyzeTrack(trimTrack(track, { endMs: 4100 })).swings).toMatchObject([
     { graded: false, score: null },
   ]);

@@ -17,7 +17,7 @@ import { computeWristHeights } from './wrist-height';
 
 const LOCAL_TORSO_RADIUS_MS = 1000;
 /** A running median removes detector errors from the shoulder and hip lines, then a running mean removes jitter. */
-const LINE_OUTLIER_RADIUS_MS = 67;
+export const LINE_OUTLIER_RADIUS_MS = 67;
 const LINE_SMOOTHING_RADIUS_MS = 45;
 
 /** The repaired joints, and the series that several stages derive from them. Lengths are in pixels. */
@@ -36,8 +36,8 @@ export interface BodySeries {
   shoulderVector: VectorSeries;
   /** Right hip minus left hip, smoothed. */
   hipVector: VectorSeries;
-  /** Height of each wrist above the head, in torsos. */
-  wristHeightTorso: Record<Arm, Series>;
+  /** Height of each wrist above the head. */
+  wristHeight: Record<Arm, Series>;
 }
 
 export function* buildBodySeries(joints: JointSeries, timeline: Timeline): Stages<BodySeries> {
@@ -73,6 +73,6 @@ export function* buildBodySeries(joints: JointSeries, timeline: Timeline): Stage
     localTorsoLength,
     shoulderVector,
     hipVector,
-    wristHeightTorso: computeWristHeights(joints, medianTorsoLength),
+    wristHeight: computeWristHeights(joints, medianTorsoLength),
   };
 }

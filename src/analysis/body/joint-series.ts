@@ -29,16 +29,3 @@ export function computeTorsoVectors(joints: JointSeries): VectorSeries {
     computeMidpoints(joints.leftHip, joints.rightHip),
   );
 }
-
-/** Returns the distance from `start` in frame `startIndex` to `end` in frame `endIndex`. */
-export function computeDistance(
-  start: VectorSeries,
-  startIndex: number,
-  end: VectorSeries,
-  endIndex: number,
-): number {
-  const x = end.x[endIndex] - start.x[startIndex];
-  const y = end.y[endIndex] - start.y[startIndex];
-  // Faster than `Math.hypot`, whose overflow protection pixel values do not need.
-  return Math.sqrt(x * x + y * y);
-}

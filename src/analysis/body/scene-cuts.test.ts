@@ -15,12 +15,12 @@ function findCutTimes(track) {
   return [...timesMs].filter((_, index) => trackIds[index] > trackIds[index - 1]);
 }
 
-const waitingTrack = generatePlayerTrack({ strokes: [], durationMs: 1000 });
-const runningTrack = panCamera(waitingTrack, 600);
+const idleTrack = generatePlayerTrack({ strokes: [], durationMs: 1000 });
+const runningTrack = panCamera(idleTrack, 600);
 
-describe('a cut from a backswing to a waiting player whose box overlaps', () => {
+describe('a cut from a backswing to an idle player whose box overlaps', () => {
   const backswingTrack = trimTrack(generatePlayerTrack(), { endMs: 1800 });
-  const joinedTrack = concatenateTracks(backswingTrack, panCamera(waitingTrack, 60));
+  const joinedTrack = concatenateTracks(backswingTrack, panCamera(idleTrack, 60));
 
   test('starts a new track', () => {
     expect(findCutTimes(joinedTrack)).toEqual([1800]);

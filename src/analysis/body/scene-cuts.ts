@@ -1,16 +1,17 @@
 import type { Series } from '@/src/analysis/series/series';
-import { readQuantile } from '@/src/analysis/series/statistics';
+import { readQuantile, replaceMissingWithZero } from '@/src/analysis/series/statistics';
 import { findFrameRange, type Timeline, type TimeWindow } from '@/src/analysis/series/timeline';
+import { computeDistance } from '@/src/analysis/series/vectors';
 import type { Stages } from '@/src/analysis/stages';
 import { ARMS } from '@/src/analysis/types';
-import { computeDistance, type JointSeries } from './joint-series';
+import type { JointSeries } from './joint-series';
 
 const LIMB_JOINT_NAMES = (['Shoulder', 'Elbow', 'Wrist', 'Hip', 'Knee', 'Ankle'] as const).flatMap((name) =>
   ARMS.map((side) => `${side}${name}` as const),
 );
 /** Detector jitter or a dropped frame seldom moves the median joint this far. */
 const MIN_CUT_STEP_TORSO = 0.25;
-/** A body has inertia, so its speed in one frame is never this many times its speed in the adjacent frames. */
+/** In continuous motion, the speed in one frame is below this multiple of the speed in the adjacent frames. */
 const MIN_CUT_SPEED_RATIO = 2.5;
 /** Spans several frames, because a video with repeated frames alternates between no motion and double motion. */
 const ADJACENT_WINDOW: TimeWindow = { startMs: -100, endMs: 100 };
@@ -37,15 +38,17 @@ function* computeBodyMotion(
   for (let index = 0; index < timesMs.length; index++) {
     if (index % FRAMES_PER_STAGE === 0) yield;
     if (limbJoints.every(({ x }) => Number.isNaN(x[index]))) continue;
-    lastTorsoLength = torsoLength[index] || lastTorsoLength;
+    if (!Number.isNaN(torsoLength[index])) lastTorsoLength = torsoLength[index];
     if (previousIndex >= 0) {
       let stepCount = 0;
       for (const joint of limbJoints) {
         const stepPx = computeDistance(joint, previousIndex, joint, index);
         if (!Number.isNaN(stepPx)) stepsPx[stepCount++] = stepPx;
       }
-      const medianStepPx = readQuantile(stepsPx.fill(Infinity, stepCount).sort(), stepCount, 0.5);
-      stepsTorso[index] = medianStepPx / lastTorsoLength || 0;
+      // The unused entries are `Infinity`, so that they sort last.
+      stepsPx.fill(Infinity, stepCount).sort();
+      const medianStepPx = readQuantile(stepsPx, stepCount, 0.5);
+      stepsTorso[index] = replaceMissingWithZero(medianStepPx / lastTorsoLength);
       speedsTorsoPerMs[index] = stepsTorso[index] / (timesMs[index] - timesMs[previousIndex]);
     }
     previousIndex = index;

@@ -2,9 +2,9 @@ import { JOINT_NAMES } from '@/src/analysis/joints';
 import type { Series } from '@/src/analysis/series/series';
 import { computeMedian } from '@/src/analysis/series/statistics';
 import type { Timeline } from '@/src/analysis/series/timeline';
-import { computeLengths, type VectorSeries } from '@/src/analysis/series/vectors';
+import { computeDistance, computeLengths, type VectorSeries } from '@/src/analysis/series/vectors';
 import type { Stages } from '@/src/analysis/stages';
-import { computeDistance, computeTorsoVectors, type JointSeries } from './joint-series';
+import { computeTorsoVectors, type JointSeries } from './joint-series';
 
 /** The joints whose labels are exchanged together. No measurement depends on the side of an eye or an ear. */
 const JOINT_GROUPS = [
@@ -71,7 +71,7 @@ function computeToggleCosts(pairs: JointPair[], timesMs: Series): Series {
   return toggleCosts;
 }
 
-/** Returns the indexes of the swapped frames in the cheapest labelling: a Viterbi search over two states. */
+/** Returns the indexes of the swapped frames in the minimum-cost labelling: a Viterbi search over two states. */
 function findSwappedFrames(toggleCosts: Series, timesMs: Series, swapCostPerMs: number): number[] {
   const frameCount = timesMs.length;
   const startsSwap = new Uint8Array(frameCount);

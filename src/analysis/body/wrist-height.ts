@@ -1,9 +1,9 @@
+import { HEAD_JOINT_NAMES } from '@/src/analysis/joints';
 import { createRecord } from '@/src/analysis/records';
 import { createSeries, type Series } from '@/src/analysis/series/series';
 import { ARMS, type Arm } from '@/src/analysis/types';
 import type { JointSeries } from './joint-series';
 
-const HEAD_JOINT_NAMES = ['nose', 'leftEye', 'rightEye', 'leftEar', 'rightEar'] as const;
 /** Locates the head in a frame that has none of `HEAD_JOINT_NAMES`. */
 const HEAD_ABOVE_SHOULDERS_TORSO = 0.35;
 
@@ -24,11 +24,11 @@ function computeHeadY(joints: JointSeries, torsoLength: number): Series {
   });
 }
 
-/** Returns the height of each wrist above the head, in units of `torsoLength`. */
+/** Returns the height of each wrist above the head, in pixels. */
 export function computeWristHeights(joints: JointSeries, torsoLength: number): Record<Arm, Series> {
   const headY = computeHeadY(joints, torsoLength);
   return createRecord(ARMS, (arm) => {
     const wristY = joints[`${arm}Wrist`].y;
-    return createSeries(headY.length, (index) => (headY[index] - wristY[index]) / torsoLength);
+    return createSeries(headY.length, (index) => headY[index] - wristY[index]);
   });
 }

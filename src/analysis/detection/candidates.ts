@@ -1,5 +1,4 @@
 import type { BodySeries } from '@/src/analysis/body/body-series';
-import { computeDistance } from '@/src/analysis/body/joint-series';
 import {
   findMaximum,
   findMinimum,
@@ -14,11 +13,11 @@ import {
   type Timeline,
   type TimeWindow,
 } from '@/src/analysis/series/timeline';
-import { computeExtent, type VectorSeries } from '@/src/analysis/series/vectors';
+import { computeDistance, computeExtent, type VectorSeries } from '@/src/analysis/series/vectors';
 import type { Arm } from '@/src/analysis/types';
 import type { WristMotion } from './wrist-motion';
 
-/** The hands of a walking or waiting player stay below this speed. */
+/** The hands of a walking or idle player stay below this speed. */
 const MIN_SWING_SPEED_TORSO_PER_SEC = 4;
 /** Bouncing or tapping a ball moves the wrist less than this. */
 const MIN_WRIST_TRAVEL_TORSO = 1.3;
@@ -26,8 +25,8 @@ const TRAVEL_WINDOW: TimeWindow = { startMs: -400, endMs: 400 };
 /** A swing takes several frames. A detector error moves the wrist in one. */
 const MAX_SINGLE_FRAME_TRAVEL_SHARE = 0.8;
 /**
- * The camera sees only part of a stroke that passes behind the body or along the camera's axis. During a fast
- * shoulder turn, this share of the minimum speed and travel is enough.
+ * Occlusion and foreshortening reduce a stroke's apparent motion. During a fast shoulder turn, this share of the
+ * minimum speed and travel is sufficient.
  */
 const MIN_VISIBLE_SHARE = 0.75;
 /** The change of the shoulder line's apparent width within `TURN_WINDOW` that makes a turn fast. */
@@ -48,8 +47,8 @@ export interface SpeedPeak {
 
 /** A peak of wrist speed that is fast and long enough to be part of a swing. */
 export interface Candidate extends SpeedPeak {
-  /** True for a slow peak just after the wrist reappears, which is the follow-through of an unseen stroke. */
-  isHidden: boolean;
+  /** True for a slow peak just after the wrist reappears, which is the follow-through of an occluded stroke. */
+  isOccluded: boolean;
 }
 
 function isTurningFast(
@@ -76,7 +75,7 @@ function isSwingPath(
   return computeMaximum(stepsTorso) <= MAX_SINGLE_FRAME_TRAVEL_SHARE * travelTorso;
 }
 
-/** A left/right swap that is gradual or long escapes repair. Unlike a stroke, it exchanges the wrists' positions. */
+/** A left/right swap that is gradual or long is not repaired. Unlike a stroke, it exchanges the wrists' positions. */
 function isWristSwap({ left, right }: WristMotion, { startIndex, endIndex }: FrameRange): boolean {
   const lastIndex = endIndex - 1;
   const maxOffset =
@@ -123,5 +122,5 @@ export function createCandidate(peak: SpeedPeak, body: BodySeries, motion: Wrist
   if (isWristSwap(motion, findFrameRange(body.timeline, peakIndex, SWAP_WINDOW))) return null;
 
   const wasWristMissing = position.x.subarray(range.startIndex, peakIndex).some(Number.isNaN);
-  return { ...peak, isHidden: wasWristMissing && speedTorsoPerSec < MIN_SWING_SPEED_TORSO_PER_SEC };
+  return { ...peak, isOccluded: wasWristMissing && speedTorsoPerSec < MIN_SWING_SPEED_TORSO_PER_SEC };
 }

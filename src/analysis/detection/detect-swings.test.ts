@@ -29,15 +29,15 @@ test('a swing peaks where the wrist is fastest', () => {
   ]);
 });
 
-test('a long movement below 4 torsos per second is no swing', () => {
+test('a long movement below 4 torsos per second is not a swing', () => {
   expect(detectMovements([{ peakMs: 2000, durationMs: 1000 }])).toEqual([]);
 });
 
-test('a fast movement of one torso is no swing', () => {
+test('a fast movement of one torso is not a swing', () => {
   expect(detectMovements([{ peakMs: 2000, distancePx: 100, durationMs: 100 }])).toEqual([]);
 });
 
-test('a jump of two torsos in one frame is no swing', () => {
+test('a jump of two torsos in one frame is not a swing', () => {
   expect(detectMovements([{ peakMs: 2010, durationMs: 10 }])).toEqual([]);
 });
 
@@ -48,7 +48,7 @@ describe('a movement of about 5 torsos per second', () => {
     expect(detectMovements([slowMovement])).toMatchObject([{ peakMs: 3000 }]);
   });
 
-  test('is no swing near a stroke that is more than twice as fast', () => {
+  test('is not a swing near a stroke that is more than twice as fast', () => {
     expect(detectMovements([{ peakMs: 1000, distancePx: 300 }, slowMovement])).toMatchObject([
       { peakMs: 1000 },
     ]);
@@ -102,11 +102,11 @@ describe('a foreshortened movement of 1.2 torsos at 3.6 torsos per second', () =
     };
   }
 
-  function getHiddenPose(timeMs) {
+  function getOccludedPose(timeMs) {
     return { ...getTurningPose(timeMs), ...(timeMs < 1750 && { leftWrist: null }) };
   }
 
-  test('is no swing without a shoulder turn', () => {
+  test('is not a swing without a shoulder turn', () => {
     expect(detectMovements([movement])).toEqual([]);
   });
 
@@ -114,12 +114,12 @@ describe('a foreshortened movement of 1.2 torsos at 3.6 torsos per second', () =
     expect(detectFigureSwings(getTurningPose)).toMatchObject([{ peakMs: 2000, racketArms: ['left'] }]);
   });
 
-  test('has no arm to measure when the wrist was hidden before it', () => {
-    expect(detectFigureSwings(getHiddenPose)).toMatchObject([{ peakMs: 2000, racketArms: [] }]);
+  test('has no arm to measure when the wrist was occluded before it', () => {
+    expect(detectFigureSwings(getOccludedPose)).toMatchObject([{ peakMs: 2000, racketArms: [] }]);
   });
 
-  test('does not vote for an arm when the wrist was hidden before it', () => {
-    expect(detectFigureSwings(getHiddenPose)).toMatchObject([{ hittingArm: 'right' }]);
+  test('does not vote for an arm when the wrist was occluded before it', () => {
+    expect(detectFigureSwings(getOccludedPose)).toMatchObject([{ hittingArm: 'right' }]);
   });
 });
 

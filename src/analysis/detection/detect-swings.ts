@@ -18,7 +18,7 @@ export interface DetectedSwing {
   measuredArm: Arm;
   /**
    * The arms that hold the racket: `measuredArm`, or both in a two-handed swing.
-   * Empty when the body hid the forward swing, which leaves the swing ungraded.
+   * Empty when the body occluded the forward swing, which leaves the swing ungraded.
    */
   racketArms: readonly Arm[];
 }
@@ -37,12 +37,12 @@ export function* detectSwings(
   }));
 
   return strokes.map((stroke) => {
-    const { peakIndex, peakMs, servingArm, isTwoHanded, isHidden } = stroke;
+    const { peakIndex, peakMs, servingArm, isTwoHanded, isOccluded } = stroke;
     const hittingArm =
       handedHint === 'auto' ? inferHittingArm(stroke, findNearbyStrokes(strokes, stroke)) : handedHint;
     const type = servingArm ? 'serve' : 'groundstroke';
     const measuredArm = selectMeasuredArm(stroke, hittingArm, motion);
     const racketArms = isTwoHanded ? ARMS : [measuredArm];
-    return { peakIndex, peakMs, type, hittingArm, measuredArm, racketArms: isHidden ? [] : racketArms };
+    return { peakIndex, peakMs, type, hittingArm, measuredArm, racketArms: isOccluded ? [] : racketArms };
   });
 }

@@ -1,7 +1,8 @@
 import type { BodySeries } from '@/src/analysis/body/body-series';
 import { findMaximum, mapFrameRange } from '@/src/analysis/series/series';
-import { computeMedian } from '@/src/analysis/series/statistics';
+import { computeMedian, replaceMissingWithZero } from '@/src/analysis/series/statistics';
 import { findFrameRange, type Timeline, type TimeWindow } from '@/src/analysis/series/timeline';
+import { computeDistance } from '@/src/analysis/series/vectors';
 import type { Arm } from '@/src/analysis/types';
 import type { Stroke } from './merge-candidates';
 import type { WristMotion } from './wrist-motion';
@@ -14,7 +15,7 @@ const TWO_HANDED_VOTE = 0.25;
 const MIN_DECISIVE_VOTE = 0.5;
 
 /** What one stroke shows about the racket arm. */
-export interface ArmEvidence {
+interface ArmEvidence {
   /** From -1 for certainly the left arm to 1 for certainly the right arm. */
   armVote: number;
   isTwoHanded: boolean;
@@ -22,10 +23,7 @@ export interface ArmEvidence {
 
 function computeWristDistance({ left, right }: WristMotion, timeline: Timeline, peakIndex: number): number {
   const distances = mapFrameRange(findFrameRange(timeline, peakIndex, FORWARD_SWING_WINDOW), (index) =>
-    Math.hypot(
-      right.position.x[index] - left.position.x[index],
-      right.position.y[index] - left.position.y[index],
-    ),
+    computeDistance(left.position, index, right.position, index),
   );
   return computeMedian(distances);
 }
@@ -33,8 +31,8 @@ function computeWristDistance({ left, right }: WristMotion, timeline: Timeline, 
 /** Returns the right wrist's top speed minus the left's, as a share of the higher. A missing wrist has speed 0. */
 function computeSpeedVote({ left, right }: WristMotion, timeline: Timeline, peakIndex: number): number {
   const range = findFrameRange(timeline, peakIndex, FORWARD_SWING_WINDOW);
-  const leftSpeed = findMaximum(left.speed, range).value || 0;
-  const rightSpeed = findMaximum(right.speed, range).value || 0;
+  const leftSpeed = replaceMissingWithZero(findMaximum(left.speed, range).value);
+  const rightSpeed = replaceMissingWithZero(findMaximum(right.speed, range).value);
   return (rightSpeed - leftSpeed) / Math.max(leftSpeed, rightSpeed);
 }
 
@@ -44,16 +42,15 @@ function computeBackhandVote(
   body: BodySeries,
   motion: WristMotion,
 ): number {
-  const alignments = mapFrameRange(
-    findFrameRange(body.timeline, peakIndex, FORWARD_SWING_WINDOW),
-    (index) => motion[fasterArm].velocity.x[index] * body.shoulderVector.x[index] || 0,
+  const alignments = mapFrameRange(findFrameRange(body.timeline, peakIndex, FORWARD_SWING_WINDOW), (index) =>
+    replaceMissingWithZero(motion[fasterArm].velocity.x[index] * body.shoulderVector.x[index]),
   );
   return TWO_HANDED_VOTE * Math.sign(alignments.reduce((sum, alignment) => sum + alignment, 0));
 }
 
 export function collectArmEvidence(stroke: Stroke, body: BodySeries, motion: WristMotion): ArmEvidence {
   if (stroke.servingArm) return { armVote: stroke.servingArm === 'right' ? 1 : -1, isTwoHanded: false };
-  if (stroke.isHidden) return { armVote: 0, isTwoHanded: false };
+  if (stroke.isOccluded) return { armVote: 0, isTwoHanded: false };
 
   const speedVote = computeSpeedVote(motion, body.timeline, stroke.peakIndex);
   const isTwoHanded =

@@ -58,7 +58,7 @@ function findPreparedArms({ peakIndex, fasterArm, servingArm }: Stroke, body: Bo
     : [];
 }
 
-/** The returned function gives null for a peak that is no candidate. It is memoized, as it scans seconds of frames. */
+/** The returned function gives null for a non-candidate peak. It is memoized, as it scans seconds of frames. */
 function createPeakClassifier(body: BodySeries, motion: WristMotion): (peak: SpeedPeak) => Stroke | null {
   const strokeByPeak = new Map<SpeedPeak, Stroke | null>();
   return (peak) => {
@@ -77,12 +77,12 @@ export function* mergeCandidates(
   motion: WristMotion,
 ): Stages<Stroke[]> {
   const classifyPeak = createPeakClassifier(body, motion);
-  const fastestFirst = [...peaks.keys()].sort(
+  const indexesByDescendingSpeed = [...peaks.keys()].sort(
     (first, second) => peaks[second].speedTorsoPerSec - peaks[first].speedTorsoPerSec,
   );
   const suppressedPeaks = new Set<SpeedPeak>();
   const strokes: Stroke[] = [];
-  for (const index of fastestFirst) {
+  for (const index of indexesByDescendingSpeed) {
     if (suppressedPeaks.has(peaks[index])) continue;
     yield;
     const candidate = classifyPeak(peaks[index]);

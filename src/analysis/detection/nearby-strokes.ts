@@ -1,6 +1,6 @@
 import type { Candidate } from './candidates';
 
-/** Spans several strokes of a rally or a drill. A longer clip can change its player or its pace. */
+/** Spans several strokes of a rally or a drill. A longer clip can change its player or its stroke speed. */
 const NEARBY_RADIUS_MS = 15_000;
 /** Reaching for a ball, bouncing it or lowering an arm is slower than both of these limits. */
 const MAX_INCIDENTAL_SPEED_TORSO_PER_SEC = 6;

@@ -20,7 +20,7 @@ describe.each(['groundstroke', 'serve'])('a %s', (type) => {
   });
 });
 
-test('a gentle real-time stroke whose finish is held for 6 s is not suspected', () => {
+test('a low-speed real-time stroke whose finish is held for 6 s is not suspected', () => {
   const track = generatePlayerTrack({ durationMs: 13_000, strokes: [{ peakMs: 6500, speed: 6 }] });
   const finishFrame = track.frames.find(({ tMs }) => tMs >= 7000);
   const frames = track.frames.map((frame) => (frame.tMs < 7000 ? frame : { ...finishFrame, tMs: frame.tMs }));

@@ -1,5 +1,5 @@
 import { computeRunningMedian } from '@/src/analysis/series/filters';
-import type { FrameRange, Series } from '@/src/analysis/series/series';
+import { filterFrameRange, type FrameRange, type Series } from '@/src/analysis/series/series';
 import { computeMaximum, computeMedian, computeQuantile } from '@/src/analysis/series/statistics';
 import type { Timeline } from '@/src/analysis/series/timeline';
 import { computeExtent, type VectorSeries } from '@/src/analysis/series/vectors';
@@ -16,11 +16,11 @@ const MIN_SLOWED_DURATION_MS = 3000;
 /** Sections vote separately, because the detector errors of a long clip accumulate in its extremes. */
 const MAX_SECTION_DURATION_MS = 20_000;
 const TOP_SPEED_QUANTILE = 0.99;
-/** A whole swing spans more than this, and the hands of a waiting player span less. */
+/** A whole swing spans more than this, and the hands of an idle player span less. */
 const MIN_SWING_EXTENT_TORSO = 1.7;
 /** In slow motion, a wrist at its top speed crosses its whole path at most this often. */
 const MAX_SLOW_EXTENTS_PER_SEC = 2;
-/** A cycle of 3.4 s. Even a gentle stroke leaves the ready position and returns to it sooner. */
+/** A cycle of 3.4 s. Even a low-speed stroke leaves the ready position and returns to it sooner. */
 const MAX_SLOW_FREQUENCY_RAD_PER_SEC = 1.85;
 /** Below this share of their top speed the wrists are at rest, which looks the same at every video speed. */
 const MIN_MOVING_SPEED_SHARE = 0.07;
@@ -50,18 +50,6 @@ function computeTopSpeed(paths: WristPath[], { startIndex, endIndex }: FrameRang
   );
 }
 
-function findMovingFrames(
-  paths: WristPath[],
-  { startIndex, endIndex }: FrameRange,
-  minSpeed: number,
-): number[] {
-  const frameIndexes: number[] = [];
-  for (let index = startIndex; index < endIndex; index++) {
-    if (paths.some(({ speed }) => speed[index] >= minSpeed)) frameIndexes.push(index);
-  }
-  return frameIndexes;
-}
-
 /** Returns the wrists' mean speed divided by their mean distance from their median positions. */
 function computeAngularFrequency(paths: WristPath[], frameIndexes: number[]): number {
   let speedSum = 0;
@@ -81,7 +69,10 @@ function computeAngularFrequency(paths: WristPath[], frameIndexes: number[]): nu
 function isSlowSection(paths: WristPath[], section: FrameRange): boolean {
   const topSpeed = computeTopSpeed(paths, section);
   if (topSpeed / computeLargestExtent(paths, section) > MAX_SLOW_EXTENTS_PER_SEC) return false;
-  const movingFrames = findMovingFrames(paths, section, MIN_MOVING_SPEED_SHARE * topSpeed);
+  const minSpeed = MIN_MOVING_SPEED_SHARE * topSpeed;
+  const movingFrames = filterFrameRange(section, (index) =>
+    paths.some(({ speed }) => speed[index] >= minSpeed),
+  );
   return computeAngularFrequency(paths, movingFrames) < MAX_SLOW_FREQUENCY_RAD_PER_SEC;
 }
 

@@ -26,11 +26,14 @@ function analyzeWithFactor(slowedTrack, slowMotionFactor) {
 }
 
 describe.each([4, 8])('a clip slowed %i times between real-time ends', (factor) => {
-  test('is suspected and has no score', () => {
-    expect(analyzeTrack(createRampedTrack(factor)).summary).toMatchObject({
-      slowMotionSuspected: true,
-      medianScore: null,
-    });
+  const { summary } = analyzeTrack(createRampedTrack(factor));
+
+  test('is suspected', () => {
+    expect(summary.slowMotionSuspected).toBe(true);
+  });
+
+  test('has no score', () => {
+    expect(summary.medianScore).toBeNull();
   });
 
   test('lists only the slowed stroke once the factor is stated', () => {

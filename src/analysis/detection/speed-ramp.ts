@@ -13,7 +13,7 @@ const MAX_RAMP_DURATION_SHARE = 0.1;
 /** Only a stroke in a real-time end exceeds both this speed and this multiple of every slowed movement's. */
 const MAX_STROKE_SPEED_TORSO_PER_SEC = 25;
 const MAX_STROKE_SPEED_RATIO = 1.5;
-/** A stroke in a real-time end is shorter than detection's smoothing, which would hide its speed. */
+/** A stroke in a real-time end is shorter than detection's smoothing, which would attenuate its speed. */
 const SMOOTHING_VIDEO_MS = 167;
 const PEAK_WINDOW: TimeWindow = { startMs: -100, endMs: 100 };
 

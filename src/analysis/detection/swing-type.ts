@@ -15,9 +15,9 @@ const APEX_WINDOW: TimeWindow = { startMs: -300, endMs: 350 };
 /** Returns the highest point of the wrist within `window`, above the head, in torsos of the player's size at that time. */
 function findApex(body: BodySeries, arm: Arm, peakIndex: number, window: TimeWindow): Extremum {
   const range = findFrameRange(body.timeline, peakIndex, window);
-  const { index, value } = findMaximum(body.wristHeightTorso[arm], range);
+  const { index, value } = findMaximum(body.wristHeight[arm], range);
   const torsoLength = findMaximum(body.localTorsoLength, range).value;
-  return { index, value: (value * body.medianTorsoLength) / torsoLength };
+  return { index, value: value / torsoLength };
 }
 
 export function isArmRaised(body: BodySeries, arm: Arm, peakIndex: number, window: TimeWindow): boolean {

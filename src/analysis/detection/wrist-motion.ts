@@ -12,7 +12,7 @@ import { computeRates } from '@/src/analysis/series/velocity';
 import { createRecordInStages, type Stages } from '@/src/analysis/stages';
 import { ARMS, type Arm } from '@/src/analysis/types';
 
-/** Motion blur hides the wrist at its fastest. Interpolation lets such a swing be listed, even if ungraded. */
+/** Motion blur causes wrist dropouts at peak speed. Interpolation lets such a swing be listed, even if ungraded. */
 const MAX_INTERPOLATED_GAP_MS = 300;
 /** A running median of this radius removes a one-frame detector error, which can be faster than a swing. */
 const OUTLIER_RADIUS_MS = 50;
@@ -20,7 +20,7 @@ const OUTLIER_RADIUS_MS = 50;
 const VELOCITY_SMOOTHING_MS = 167;
 
 /** One wrist relative to mid-hip, in torsos and seconds. Running and camera pans do not affect it. */
-export interface ArmMotion {
+interface ArmMotion {
   position: VectorSeries;
   velocity: VectorSeries;
   speed: Series;

@@ -1,6 +1,7 @@
 import type { BodySeries } from '@/src/analysis/body/body-series';
 import type { DetectedSwing } from '@/src/analysis/detection/detect-swings';
 import { computeMaximum } from '@/src/analysis/series/statistics';
+import { computeDistance } from '@/src/analysis/series/vectors';
 import { listObservedIntervals, type IntervalLimits } from './observed-intervals';
 import { measureTorsoLength } from './torso-length';
 
@@ -19,10 +20,10 @@ const PEAK_DURATION_MS = 220;
 /** Returns the highest speed of a wrist that holds the racket, in torsos per second. */
 export function measurePeakSpeed({ peakIndex, racketArms }: DetectedSwing, body: BodySeries): number {
   const peakSpeeds = racketArms.flatMap((arm) => {
-    const { x, y } = body.joints[`${arm}Wrist`];
-    const intervals = listObservedIntervals(x, body.timeline, peakIndex, INTERVAL_LIMITS);
+    const wrist = body.joints[`${arm}Wrist`];
+    const intervals = listObservedIntervals(wrist.x, body.timeline, peakIndex, INTERVAL_LIMITS);
     return intervals.map(({ firstIndex, lastIndex, durationMs }) => {
-      const distance = Math.hypot(x[lastIndex] - x[firstIndex], y[lastIndex] - y[firstIndex]);
+      const distance = computeDistance(wrist, firstIndex, wrist, lastIndex);
       const meanSpeedPxPerSec = (1000 * distance) / durationMs;
       return meanSpeedPxPerSec * Math.hypot(1, durationMs / PEAK_DURATION_MS);
     });

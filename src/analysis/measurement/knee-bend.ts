@@ -1,8 +1,8 @@
 import type { FrameMetrics } from '@/src/analysis/metrics/frame-metrics';
 import { findMinimum, mapFrameRange, type FrameRange, type Series } from '@/src/analysis/series/series';
-import { computeMaximum, computeQuantile } from '@/src/analysis/series/statistics';
+import { computeMaximum, computeMinimum } from '@/src/analysis/series/statistics';
 
-export interface KneeBend {
+interface KneeBend {
   /** The lowest angle of either knee. */
   minKneeDeg: number;
   /** The largest increase of either knee's angle. A deeper flexion on landing does not cancel the drive before it. */
@@ -25,5 +25,5 @@ export function measureKneeBend(
 ): KneeBend {
   const minima = [kneeL, kneeR].map((angles) => findMinimum(angles, range).value);
   const extensions = [kneeL, kneeR].map((angles) => computeLargestIncrease(angles, range));
-  return { minKneeDeg: computeQuantile(minima, 0), kneeExtensionDeg: computeMaximum(extensions) };
+  return { minKneeDeg: computeMinimum(minima), kneeExtensionDeg: computeMaximum(extensions) };
 }

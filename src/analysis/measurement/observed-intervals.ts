@@ -1,4 +1,4 @@
-import { mapFrameRange, type Series } from '@/src/analysis/series/series';
+import { filterFrameRange, type Series } from '@/src/analysis/series/series';
 import { findFrameRange, type Timeline } from '@/src/analysis/series/timeline';
 import { SWING_WINDOW } from '@/src/analysis/swing-window';
 
@@ -16,7 +16,7 @@ export interface IntervalLimits {
 }
 
 /**
- * Returns the intervals near the peak that join two values of one person. A joint is often hidden at its fastest, so
+ * Returns the intervals near the peak that join two values of one person. A joint is often occluded at its fastest, so
  * an interval extends beyond `minDurationMs` to the next frame that has a value.
  */
 export function listObservedIntervals(
@@ -25,11 +25,9 @@ export function listObservedIntervals(
   peakIndex: number,
   { minDurationMs, maxPeakOffsetMs }: IntervalLimits,
 ): ObservedInterval[] {
-  const { timesMs, trackIds } = timeline;
+  const { timesMs } = timeline;
   const range = findFrameRange(timeline, peakIndex, SWING_WINDOW);
-  const observedIndexes = Array.from(mapFrameRange(range, (index) => index)).filter(
-    (index) => !Number.isNaN(series[index]) && trackIds[index] === trackIds[peakIndex],
-  );
+  const observedIndexes = filterFrameRange(range, (index) => !Number.isNaN(series[index]));
   const intervals: ObservedInterval[] = [];
   let lastOffset = 0;
   for (const firstIndex of observedIndexes) {

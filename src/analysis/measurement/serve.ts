@@ -25,6 +25,6 @@ export function measureTrophyTilt({ peakIndex, measuredArm }: DetectedSwing, bod
 /** Returns the greatest height of the hitting wrist above the head, in torsos. */
 export function measureReach({ peakIndex, measuredArm }: DetectedSwing, body: BodySeries): number {
   const range = findFrameRange(body.timeline, peakIndex, REACH_WINDOW);
-  const heightPx = findMaximum(body.wristHeightTorso[measuredArm], range).value * body.medianTorsoLength;
+  const heightPx = findMaximum(body.wristHeight[measuredArm], range).value;
   return heightPx / measureTorsoLength(body, peakIndex);
 }

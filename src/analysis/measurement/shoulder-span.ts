@@ -12,7 +12,7 @@ import { measureTorsoLength } from './torso-length';
 export const MIN_PASS_WIDTH_FRACTION = 0.75;
 
 /** What `shoulderVector.x` covers in one swing's window. Lengths are in pixels. */
-export interface ShoulderSpan {
+interface ShoulderSpan {
   minX: number;
   maxX: number;
   /** The estimated true distance between the shoulders. */

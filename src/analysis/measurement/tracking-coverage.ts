@@ -15,7 +15,7 @@ import { BODY_PARTS, type BodyPart } from '@/src/analysis/types';
 
 /**
  * The wrist is a scoring joint only in this part of the swing, which holds its speed and reach. The body often
- * hides it in the backswing and the finish. A wrist that is lost from the peak onward leaves a swing ungraded.
+ * occludes it in the backswing and the finish. A wrist that is missing from the peak onward leaves a swing ungraded.
  */
 const WRIST_WINDOW: TimeWindow = { startMs: -300, endMs: 400 };
 

@@ -7,12 +7,12 @@ const TURN_DURATION_MS = 400;
 const PEAK_SPEED_TORSO_PER_SEC = 12;
 
 /** Measures shoulders that rotate uniformly through `midpointDeg` at `midpointMs`. The image plane is at 90. */
-function measureRotation({ midpointDeg = 0, midpointMs = 1000, isHidden = (_) => false, ...swing } = {}) {
+function measureRotation({ midpointDeg = 0, midpointMs = 1000, isOccluded = (_) => false, ...swing } = {}) {
   const body = createFigureBody((timeMs) => {
     const angleDeg = midpointDeg + TURN_DEG * clamp((timeMs - midpointMs) / TURN_DURATION_MS, -0.5, 0.5);
     const offsetPx = 40 * Math.sin((angleDeg * Math.PI) / 180);
     return {
-      leftShoulder: isHidden(timeMs) ? null : [500 - offsetPx, 400],
+      leftShoulder: isOccluded(timeMs) ? null : [500 - offsetPx, 400],
       rightShoulder: [500 + offsetPx, 400],
     };
   });
@@ -31,6 +31,6 @@ test('the same rotation gives a lower share in a two-handed swing', () => {
   expect(measureRotation({ racketArms: ['left', 'right'] })).toBeLessThan(measureRotation());
 });
 
-test('a shoulder that is hidden for the 300 ms before the peak still gives a share', () => {
-  expect(measureRotation({ isHidden: (timeMs) => timeMs >= 700 && timeMs < 1000 })).toBeGreaterThan(0.3);
+test('a shoulder that is occluded for the 300 ms before the peak still gives a share', () => {
+  expect(measureRotation({ isOccluded: (timeMs) => timeMs >= 700 && timeMs < 1000 })).toBeGreaterThan(0.3);
 });

@@ -1,5 +1,6 @@
-import type { BodySeries } from '@/src/analysis/body/body-series';
+import { LINE_OUTLIER_RADIUS_MS, type BodySeries } from '@/src/analysis/body/body-series';
 import type { DetectedSwing } from '@/src/analysis/detection/detect-swings';
+import { TIMESTAMP_TOLERANCE_MS } from '@/src/analysis/series/filters';
 import { mapFrameRange, type Series } from '@/src/analysis/series/series';
 import { computeMaximum, computeMedian } from '@/src/analysis/series/statistics';
 import { findFrameRange, type TimeWindow } from '@/src/analysis/series/timeline';
@@ -7,12 +8,13 @@ import { listObservedIntervals, type IntervalLimits, type ObservedInterval } fro
 import { measureShoulderSpan, MIN_PASS_WIDTH_FRACTION } from './shoulder-span';
 import { measureTorsoLength } from './torso-length';
 
-/** Detectors stall and then jump while one shoulder hides the other, so a shorter interval measures the detector. */
+/** Positions are discontinuous while one shoulder occludes the other, so a shorter interval measures detector error. */
 const INTERVAL_LIMITS: IntervalLimits = { minDurationMs: 290, maxPeakOffsetMs: 0 };
 /** Only rotation at the peak adds to the peak speed, and the detected peak is uncertain by about this much. */
 const MAX_MIDPOINT_OFFSET_MS = 90;
+const SMOOTHING_RADIUS_MS = LINE_OUTLIER_RADIUS_MS + TIMESTAMP_TOLERANCE_MS;
 /** The frames that the running median of `shoulderVector` combines. */
-const SMOOTHING_WINDOW: TimeWindow = { startMs: -68, endMs: 68 };
+const SMOOTHING_WINDOW: TimeWindow = { startMs: -SMOOTHING_RADIUS_MS, endMs: SMOOTHING_RADIUS_MS };
 /** Near the image plane, jitter alone looks like rotation. The rotation in a shorter turn counts in proportion. */
 const CERTAIN_TURN_DEG = 75;
 /**
@@ -28,7 +30,7 @@ function getLeverRatio({ type, racketArms }: DetectedSwing): number {
   return racketArms.length === 1 ? LEVER_RATIOS.oneHanded : LEVER_RATIOS.twoHanded;
 }
 
-/** Returns the intervals whose midpoint is near the peak or, when a hidden shoulder leaves none, the nearest one. */
+/** Returns the intervals whose midpoint is near the peak or, when an occluded shoulder leaves none, the nearest one. */
 function listPeakIntervals({ shoulderVector, timeline }: BodySeries, peakIndex: number): ObservedInterval[] {
   const intervals = listObservedIntervals(shoulderVector.x, timeline, peakIndex, INTERVAL_LIMITS);
   const offsetsMs = intervals.map(({ firstIndex, durationMs }) =>

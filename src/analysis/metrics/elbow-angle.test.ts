@@ -22,6 +22,6 @@ test('a forearm that points at the camera for the whole clip is measured within 
   expect(computeElbowAngles(body, 'right')[50]).toBeCloseTo(80, -1);
 });
 
-test('the angle is missing when the detector puts the wrist on the shoulder', () => {
+test('the angle is missing when the detected wrist coincides with the shoulder', () => {
   expect(measureElbow({ rightWrist: [543, 400] })).toBeNaN();
 });

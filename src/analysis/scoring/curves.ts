@@ -5,13 +5,13 @@ import type { ComponentName, KeyNumbers, SwingMeasurements, SwingType } from '@/
 export type CurveInput = Exclude<keyof KeyNumbers | keyof SwingMeasurements, 'finishDeg'>;
 
 /** The input values that score 0 and 100. The score is linear between them and clamped outside. */
-export interface ScoringCurve {
+interface ScoringCurve {
   zeroScoreAt: number;
   fullScoreAt: number;
 }
 
 export const SCORING_CURVES: Record<CurveInput, ScoringCurve> = {
-  // Full marks need 90 degrees of shoulder-hip separation. One camera cannot measure the hip line reliably,
+  // A score of 100 needs 90 degrees of shoulder-hip separation. One camera cannot measure the hip line reliably,
   // so the separation is estimated as 0.53 of the measured shoulder turn, a ratio calibrated on motion capture.
   turnDeg: { zeroScoreAt: 0, fullScoreAt: 170 },
   minKneeDeg: { zeroScoreAt: 170, fullScoreAt: 120 },

@@ -42,12 +42,18 @@ describe('interpolateGaps', () => {
   });
 });
 
-test('a running mean averages the present values within its radius, and keeps a missing value missing', () => {
+describe('computeRunningMean', () => {
   const means = computeRunningMean(
     Float32Array.of(1, 3, NaN, 7, 20),
     createTimeline([0, 10, 20, 30, 100]),
     20,
   );
 
-  expect([...means]).toEqual([2, expect.closeTo(11 / 3), NaN, 5, 20]);
+  test('averages the present values within radiusMs', () => {
+    expect([0, 1, 3, 4].map((index) => means[index])).toEqual([2, expect.closeTo(11 / 3), 5, 20]);
+  });
+
+  test('keeps a missing value missing', () => {
+    expect(means[2]).toBeNaN();
+  });
 });

@@ -3,7 +3,7 @@ import { readQuantile } from './statistics';
 import type { Timeline } from './timeline';
 
 /** Timestamps are rounded, so without a tolerance a frame on a window's boundary is included at random. */
-const TIMESTAMP_TOLERANCE_MS = 1;
+export const TIMESTAMP_TOLERANCE_MS = 1;
 
 /** Returns the index of the first of the `count` sorted entries that is not below `value`. */
 function findInsertionIndex(sortedValues: Float32Array, count: number, value: number): number {

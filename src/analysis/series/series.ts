@@ -21,6 +21,18 @@ export function mapFrameRange(
   return createSeries(endIndex - startIndex, (offset) => getValue(startIndex + offset));
 }
 
+/** Returns the frame indexes in `range` for which `predicate` is true. */
+export function filterFrameRange(
+  { startIndex, endIndex }: FrameRange,
+  predicate: (index: number) => boolean,
+): number[] {
+  const frameIndexes: number[] = [];
+  for (let index = startIndex; index < endIndex; index++) {
+    if (predicate(index)) frameIndexes.push(index);
+  }
+  return frameIndexes;
+}
+
 /** Returns the larger value in each frame, or the only one present. */
 export function mergeMaxima(first: Series, second: Series): Series {
   return createSeries(first.length, (index) =>

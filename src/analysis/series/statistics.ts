@@ -22,6 +22,11 @@ export function computeMedian(values: ArrayLike<number>): number {
   return computeQuantile(values, 0.5);
 }
 
+/** Returns the smallest finite entry of `values`, or NaN without any. */
+export function computeMinimum(values: ArrayLike<number>): number {
+  return computeQuantile(values, 0);
+}
+
 /** Returns the largest finite entry of `values`, or NaN without any. */
 export function computeMaximum(values: ArrayLike<number>): number {
   let maximum = -Infinity;
@@ -52,4 +57,8 @@ export function clamp(value: number, minimum: number, maximum: number): number {
 /** Converts the missing value of a series (NaN) to the missing value of a record (null). */
 export function toNullable(value: number): number | null {
   return Number.isFinite(value) ? value : null;
+}
+
+export function replaceMissingWithZero(value: number): number {
+  return Number.isNaN(value) ? 0 : value;
 }
