@@ -32,6 +32,8 @@ export interface LibraryState {
   regradeFailures: Partial<Record<string, DataErrorCause>>;
   /** Also starts re-grading outdated sessions in the background. Only the first call deletes or moves files. */
   loadLibrary(): Promise<void>;
+  /** Starts no further background re-grade until the next `loadLibrary`. */
+  stopRegrading(): void;
   /** Updates only the in-memory lists, with a record that a workflow has already stored. */
   upsertSession(session: Session): void;
   /** Rejects when the write fails. */
@@ -55,6 +57,7 @@ export function findSession({ sessions }: LibraryState, sessionId: string): Sess
 export function createLibraryStore(context: WorkflowContext): LibraryStore {
   const enqueueRegrade = createSerialQueue();
   let loadCount = 0;
+  let isRegradingStopped = false;
 
   function updateListedSessions(): void {
     store.setState(({ sessions }) => ({ listedSessions: sessions }));
@@ -72,6 +75,7 @@ export function createLibraryStore(context: WorkflowContext): LibraryStore {
   async function regradeOutdatedSessions(): Promise<void> {
     const reportProgress = throttleProgress<void>(updateListedSessions, REGRADE_LIST_INTERVAL_MS);
     for (const { id } of store.getState().sessions.filter(hasOutdatedScores)) {
+      if (isRegradingStopped) break;
       await enqueueRegrade(() => regradeIfOutdated(id));
       reportProgress();
     }
@@ -102,6 +106,7 @@ export function createLibraryStore(context: WorkflowContext): LibraryStore {
     async loadLibrary() {
       set({ status: 'loading' });
       loadCount++;
+      isRegradingStopped = false;
       try {
         const { sessions, unreadableSessions } = await (loadCount === 1
           ? loadLibrary(context)
@@ -111,6 +116,10 @@ export function createLibraryStore(context: WorkflowContext): LibraryStore {
       } catch {
         set({ status: 'failed' });
       }
+    },
+
+    stopRegrading() {
+      isRegradingStopped = true;
     },
 
     upsertSession(session) {

@@ -105,6 +105,17 @@ test('a correction waits for at most one background re-grade', async () => {
   await waitForRegrades(stores);
 });
 
+test('stopRegrading completes the current session and starts no other', async () => {
+  jest.useFakeTimers();
+  const stores = await launchStores(services);
+
+  stores.library.getState().stopRegrading();
+  await jest.runAllTimersAsync();
+  jest.useRealTimers();
+
+  expect(getSessions(stores).map(hasOutdatedScores)).toEqual([false, true, true]);
+});
+
 describe.each(['readBytes', 'writeBytes', 'deletePath'])("during a re-grade's %s", (methodName) => {
   /** Starts `runAction` when the first re-grade calls the method. */
   function regradeWithConcurrentAction(runAction) {

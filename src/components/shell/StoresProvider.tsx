@@ -18,8 +18,11 @@ export function StoresProvider({ children }: StoresProviderProps): ReactElement 
     void stores.library.getState().loadLibrary();
     const { enableAnalysis, disableAnalysis } = stores.analysis.getState();
     enableAnalysis();
-    // Android can recreate the activity in a running process. The next stores must not share a session with this job.
-    return disableAnalysis;
+    // Android can recreate the activity in a running process. Only the next stores may then write to a session.
+    return () => {
+      disableAnalysis();
+      stores.library.getState().stopRegrading();
+    };
   }, [stores]);
 
   return <StoresContext value={stores}>{children}</StoresContext>;
