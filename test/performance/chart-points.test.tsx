@@ -42,10 +42,12 @@ test.each([200, 600])('draws 18,000 frames with one to two vertices per pixel of
   expect(vertices.length).toBeLessThanOrEqual(2 * width);
 });
 
-test('draws 1,000 sessions with at most two dots per pixel', async () => {
+test('draws 1,000 sessions with one to two dots per pixel', async () => {
   await renderChart(1000, Math.sin);
 
-  expect(countDots(CHART_ID, colors.trend)).toBeLessThanOrEqual(2 * CHART_WIDTH);
+  const dotCount = countDots(CHART_ID, colors.trend);
+  expect(dotCount).toBeGreaterThan(CHART_WIDTH);
+  expect(dotCount).toBeLessThanOrEqual(2 * CHART_WIDTH);
 });
 
 test('draws each of 100 single-frame peaks', async () => {

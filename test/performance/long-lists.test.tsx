@@ -7,11 +7,9 @@ import { generatePlayerTrack } from '@/test/fixtures/player-track';
 import { createSwing } from '@/test/fixtures/swings';
 import { SINGLE_SWING_TRACK } from '@/test/support/device-sessions';
 import { pressButton, renderApp } from '@/test/support/render-app';
-import { selectTab } from '@/test/support/select-tab';
+import { renderAnalyzedClip, renderStoredSwings } from '@/test/support/render-session';
 import { storeDailySessions } from '@/test/support/store-daily-sessions';
-import { storeSession } from '@/test/support/store-session';
 import { renderSwingComparison } from '@/test/support/swing-comparison-actions';
-import { renderImportedClip } from '@/test/support/video-actions';
 
 const MAX_MOUNTED_ROW_COUNT = 19;
 
@@ -62,9 +60,8 @@ test('the session picker mounts only the first of 1,000 sessions', async () => {
 
 test('Strokes mounts only the first of 100 swings', async () => {
   const swings = Array.from({ length: 100 }, (_, index) => createSwing({ index }));
-  const { id } = await storeSession(services, swings);
 
-  await renderApp(services, `/session/${id}/strokes`);
+  await renderStoredSwings(swings, '/strokes');
 
   expect(screen.getAllByTestId(/^swing-card-/).length).toBeLessThanOrEqual(MAX_MOUNTED_ROW_COUNT);
 });
@@ -80,9 +77,7 @@ test('the swing picker mounts only the first of 25 swings', async () => {
 });
 
 test('Charts mounts only the first cards', async () => {
-  await renderImportedClip(SINGLE_SWING_TRACK);
-
-  await selectTab('Charts');
+  await renderAnalyzedClip(SINGLE_SWING_TRACK, '/charts');
 
   const cards = within(screen.getByTestId('chart-list')).getAllByTestId(/-card$/);
   expect(cards.length).toBeLessThan(METRIC_CHARTS.length);

@@ -7,7 +7,6 @@ import { advanceTime, pressButton, renderApp } from '@/test/support/render-app';
 import { selectTab } from '@/test/support/select-tab';
 
 async function createOutdatedDevice(sessionCount: number) {
-  jest.useRealTimers();
   const device = await createDeviceWithSessions(sessionCount);
   for (const { id } of device.sessions) patchRecord(device.services, id, OUTDATED_SCORES);
   return device;

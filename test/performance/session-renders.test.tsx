@@ -1,11 +1,10 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
-
 import { METRIC_CHARTS } from '@/src/components/charts/metric-charts';
 import { generatePlayerTrack } from '@/test/fixtures/player-track';
 import { getBandRects, layoutChart } from '@/test/support/chart-queries';
+import { pressCorrectionButton } from '@/test/support/correction-actions';
 import { advanceTime } from '@/test/support/render-app';
+import { renderAnalyzedClip } from '@/test/support/render-session';
 import { selectTab } from '@/test/support/select-tab';
-import { renderImportedClip } from '@/test/support/video-actions';
 
 import { listRenderedTestIds } from './rendered-test-ids';
 
@@ -13,13 +12,11 @@ const CHART_ID = `${METRIC_CHARTS[0].id}-chart`;
 const track = generatePlayerTrack({ durationMs: 6000, strokes: [{ peakMs: 1500 }, { peakMs: 4500 }] });
 
 async function excludeFirstSwing() {
-  fireEvent.press(screen.getAllByText('Not a swing')[0]);
-  await advanceTime(100);
+  await pressCorrectionButton('Not a swing, swing 1');
 }
 
 beforeEach(async () => {
-  await renderImportedClip(track);
-  await selectTab('Charts');
+  await renderAnalyzedClip(track, '/charts');
   layoutChart(CHART_ID);
   await selectTab('Strokes');
   // The navigator re-renders when the tab's fade ends.

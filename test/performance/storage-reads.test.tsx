@@ -1,9 +1,10 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { getMetricPath, getSamplePath, getSwingsKey } from '@/src/storage/storage-layout';
 import type { FakeServices } from '@/test/fakes/fake-services';
+import { pressCorrectionButton } from '@/test/support/correction-actions';
 import { createDeviceWithSessions } from '@/test/support/device-sessions';
-import { advanceTime, renderApp } from '@/test/support/render-app';
+import { renderApp } from '@/test/support/render-app';
 import { selectTab } from '@/test/support/select-tab';
 
 /** Returns a function that lists the swings key or the file path of each later read. */
@@ -16,8 +17,6 @@ function spyOnLargeReads({ fileStorage, keyValueStorage }: FakeServices) {
     return [...keys.filter((key) => key.startsWith('swings:')), ...readBytes.mock.calls.flat()];
   };
 }
-
-beforeEach(() => jest.useRealTimers());
 
 test.each([
   ['Home', '/', 'trend-chart'],
@@ -56,8 +55,7 @@ test('excluding a swing reuses the samples that are on screen', async () => {
   await selectTab('Strokes');
   const listLargeReads = spyOnLargeReads(services);
 
-  fireEvent.press(screen.getByText('Not a swing'));
-  await advanceTime(100);
+  await pressCorrectionButton('Not a swing, swing 1');
 
   expect(listLargeReads()).toContain(getSwingsKey(id, revision + 1));
   expect(listLargeReads()).not.toContain(getMetricPath(id, revision + 1));

@@ -15,7 +15,7 @@ import {
   waitForRegrades,
 } from '@/test/support/device-sessions';
 
-// Every release must pass these tests with the fixture unmodified. A failure calls for a migration.
+// Every release must pass these tests with the fixture unmodified. A failure requires a migration.
 // Each expected value is either stored in the fixture or computed by the current scoring.
 
 const READY_ID = '00000000-0000-4000-8000-000000000001';
@@ -84,7 +84,7 @@ describe('opening', () => {
 describe('resuming', () => {
   async function resumeSession() {
     const session = await context.repository.readSession(INTERRUPTED_ID);
-    // The fixture's video is a stub, so the fake decoder needs a track in its place.
+    // The fixture's video is a stub, so the fake decoder needs a replacement track.
     services.videoPicker.enqueueClip(SINGLE_SWING_TRACK);
     const video = await services.videoPicker.pickVideo();
     await services.fileStorage.moveTemporaryFile(video!.uri, session.videoPath);

@@ -74,5 +74,3 @@ export function createJointMatcher(track: PoseTrack, jointName: JointName, timeM
   const { x, y } = track.frames.find(({ tMs }) => tMs === timeMs)!.people[0].joints[jointName]!;
   return { x: expect.closeTo(x), y: expect.closeTo(y) };
 }
-
-export { renderImportedClip } from './render-session';
