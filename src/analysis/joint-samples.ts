@@ -1,3 +1,4 @@
+import { findFirstIndex } from './binary-search';
 import { JOINT_NAMES, type Person, type Rect, type Size } from './joints';
 
 // Layout of one frame, which is also the sample file's layout:
@@ -68,12 +69,5 @@ export function getPersonBox({ values }: JointSamples, frameIndex: number): Rect
 
 /** Returns the index of the last sample at or before `timeMs`, or -1. */
 export function findSampleIndex(samples: JointSamples, timeMs: number): number {
-  let lowIndex = 0;
-  let highIndex = samples.frameCount;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    if (getSampleTimeMs(samples, middleIndex) <= timeMs) lowIndex = middleIndex + 1;
-    else highIndex = middleIndex;
-  }
-  return lowIndex - 1;
+  return findFirstIndex(samples.frameCount, (index) => getSampleTimeMs(samples, index) > timeMs) - 1;
 }

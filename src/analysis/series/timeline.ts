@@ -1,3 +1,4 @@
+import { findFirstIndex } from '@/src/analysis/binary-search';
 import { getSampleTimeMs, getTrackId, type JointSamples } from '@/src/analysis/joint-samples';
 import { createSeries, type FrameRange, type Series } from './series';
 
@@ -34,12 +35,17 @@ export function findFrameRange(
   const startMs = timesMs[referenceIndex] + window.startMs;
   const endMs = timesMs[referenceIndex] + window.endMs;
   const trackId = trackIds[referenceIndex];
-  let startIndex = referenceIndex;
-  while (trackIds[startIndex - 1] === trackId && timesMs[startIndex - 1] >= startMs) startIndex--;
-  while (trackIds[startIndex] === trackId && timesMs[startIndex] < startMs) startIndex++;
-  let endIndex = startIndex;
-  while (trackIds[endIndex] === trackId && timesMs[endIndex] <= endMs) endIndex++;
-  return { startIndex, endIndex };
+
+  // Frames ascend in both track id and time.
+  function findBoundaryIndex(isPastBoundary: (timeMs: number) => boolean): number {
+    return findFirstIndex(timesMs.length, (index) =>
+      trackIds[index] === trackId ? isPastBoundary(timesMs[index]) : trackIds[index] > trackId,
+    );
+  }
+  return {
+    startIndex: findBoundaryIndex((timeMs) => timeMs >= startMs),
+    endIndex: findBoundaryIndex((timeMs) => timeMs > endMs),
+  };
 }
 
 /** Returns true when the frame at `index` follows one of the same track within `MAX_FRAME_INTERVAL_MS`. */
