@@ -22,7 +22,7 @@ test('seeks the video to the peak of the pressed swing', async ({ page }) => {
 
 test('gives the skeleton the bounds and the frame size of the video', async ({ page }) => {
   const video = page.locator('video');
-  const overlay = page.getByTestId('skeleton-overlay');
+  const overlay = page.getByTestId('skeleton-overlay').locator('svg');
 
   const frameSize = await video.evaluate(
     (element: HTMLVideoElement) => `${element.videoWidth} ${element.videoHeight}`,
