@@ -57,4 +57,6 @@ module.exports = {
   projects: [nodeProject, createPlatformProject('ios'), createPlatformProject('android')],
   // On a cold cache, the first flow test of a run also transforms every route.
   testTimeout: 300_000,
+  // Restarts a worker whose heap has grown past this. On two cores, one process would otherwise run every suite.
+  workerIdleMemoryLimit: '1GB',
 };
