@@ -1,7 +1,7 @@
 import { getFrameSample, type FrameSample, type SessionSamples } from './frame-samples';
 import { findSampleIndex } from './joint-samples';
 import type { Joint } from './joints';
-import { clamp } from './series/statistics';
+import { clampValue } from './series/statistics';
 import type { SlowMotionFactor, Swing } from './types';
 
 const PHASE_NAMES = ['backswing', 'peak', 'finish'] as const;
@@ -39,7 +39,7 @@ export function findSwingPhases(
     const { offsetMs, toleranceMs } = PHASE_TIMING[name];
     const targetMs = swing.peakMs + offsetMs * slowMotionFactor;
     const sample = findBestTrackedSample(samples, targetMs, toleranceMs * slowMotionFactor);
-    return { name, timeMs: sample?.tMs ?? clamp(targetMs, swing.startMs, swing.endMs), sample };
+    return { name, timeMs: sample?.tMs ?? clampValue(targetMs, swing.startMs, swing.endMs), sample };
   });
 }
 

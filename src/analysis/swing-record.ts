@@ -1,7 +1,7 @@
 import { isPeakExcluded } from './corrections';
 import type { MeasuredSwing } from './measurement/measure-swing';
 import type { SwingGrade } from './scoring/grade-swing';
-import { clamp } from './series/statistics';
+import { clampValue } from './series/statistics';
 import type { Timeline } from './series/timeline';
 import { SWING_WINDOW } from './swing-window';
 import type { Corrections, Swing } from './types';
@@ -20,7 +20,7 @@ export function createSwingRecord(
   { sessionId, index, timeline: { timesMs, slowMotionFactor }, corrections }: SwingContext,
 ): Swing {
   const toVideoTimeMs = (realTimeMs: number): number =>
-    Math.round(clamp(realTimeMs, timesMs[0], timesMs[timesMs.length - 1]) * slowMotionFactor);
+    Math.round(clampValue(realTimeMs, timesMs[0], timesMs[timesMs.length - 1]) * slowMotionFactor);
   return {
     id: `${sessionId}-${index}`,
     sessionId,

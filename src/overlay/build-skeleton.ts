@@ -1,6 +1,6 @@
 import type { FrameSample } from '@/src/analysis/frame-samples';
 import type { JointName, Joints, Point, Rect, Size } from '@/src/analysis/joints';
-import { clamp } from '@/src/analysis/series/statistics';
+import { clampValue } from '@/src/analysis/series/statistics';
 import type { Arm } from '@/src/analysis/types';
 import { colors } from '@/src/theme/colors';
 
@@ -66,7 +66,7 @@ export function buildSkeleton(sample: FrameSample, frameSize: Size, hittingArm: 
 /** Scales with the height of `personBox`, so that the skeleton does not hide a distant player. */
 function getBoneWidth(personBox: Rect | null, frameSize: Size): number {
   const personHeight = (personBox?.height ?? 0) / Math.min(frameSize.width, frameSize.height);
-  return clamp(personHeight * BONE_WIDTH_PER_PERSON_HEIGHT, MIN_BONE_WIDTH, MAX_BONE_WIDTH);
+  return clampValue(personHeight * BONE_WIDTH_PER_PERSON_HEIGHT, MIN_BONE_WIDTH, MAX_BONE_WIDTH);
 }
 
 function buildBoneLines(joints: Joints, frameSize: Size, style: SkeletonStyle): LinePrimitive[] {

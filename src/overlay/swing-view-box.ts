@@ -1,7 +1,7 @@
 import { getJoint, type SessionSamples } from '@/src/analysis/frame-samples';
 import { findSampleIndex, getTrackId } from '@/src/analysis/joint-samples';
 import { JOINT_NAMES, type Rect } from '@/src/analysis/joints';
-import { clamp } from '@/src/analysis/series/statistics';
+import { clampValue } from '@/src/analysis/series/statistics';
 import type { Swing } from '@/src/analysis/types';
 
 import { getSwingFrameIndexes } from './timeline';
@@ -58,5 +58,5 @@ function computeExtent(coordinates: readonly number[], frameLength: number): Ext
 /** Moves the extent inside the frame, or centres it on a frame that is shorter. */
 function computeOrigin({ center, length }: Extent, frameLength: number): number {
   const maxOrigin = frameLength - length;
-  return maxOrigin < 0 ? maxOrigin / 2 : clamp(center - length / 2, 0, maxOrigin);
+  return maxOrigin < 0 ? maxOrigin / 2 : clampValue(center - length / 2, 0, maxOrigin);
 }

@@ -1,6 +1,6 @@
 import { getFrameSample, type SessionSamples } from '@/src/analysis/frame-samples';
 import { findSampleIndex, getSampleTimeMs, type JointSamples } from '@/src/analysis/joint-samples';
-import { clamp, findMaxBy } from '@/src/analysis/series/statistics';
+import { clampValue, findMaxBy } from '@/src/analysis/series/statistics';
 import type { Swing } from '@/src/analysis/types';
 
 import { buildDisplayList, type DisplayListOptions } from './build-display-list';
@@ -62,7 +62,7 @@ export function findNearestSampleTimeMs(samples: JointSamples, timeMs: number): 
 /** Returns the timestamp of the sample after (1) or before (-1) the one at `timeMs`, clamped to the video. */
 export function findAdjacentSampleTimeMs(samples: JointSamples, timeMs: number, direction: 1 | -1): number {
   const frameIndex = findSampleIndex(samples, Math.round(timeMs)) + direction;
-  return getSampleTimeMs(samples, clamp(frameIndex, 0, samples.frameCount - 1));
+  return getSampleTimeMs(samples, clampValue(frameIndex, 0, samples.frameCount - 1));
 }
 
 /** Returns the indexes of the samples in the window of `swing`. */

@@ -1,4 +1,4 @@
-import { clamp } from '@/src/analysis/series/statistics';
+import { clampValue } from '@/src/analysis/series/statistics';
 import { runStages } from '@/src/analysis/stages';
 import { createFigureBody } from '@/test/fixtures/stick-figure';
 import { detectSwings } from './detect-swings';
@@ -6,7 +6,7 @@ import { computeWristMotion } from './wrist-motion';
 
 /** Returns the displacement of a sinusoidal movement whose speed is highest at `peakMs`. */
 function computeDisplacement(timeMs, { peakMs, distancePx = 200, durationMs = 300 }) {
-  return (distancePx * (1 + Math.sin(Math.PI * clamp((timeMs - peakMs) / durationMs, -0.5, 0.5)))) / 2;
+  return (distancePx * (1 + Math.sin(Math.PI * clampValue((timeMs - peakMs) / durationMs, -0.5, 0.5)))) / 2;
 }
 
 function detectFigureSwings(getPose, handedHint = 'auto') {

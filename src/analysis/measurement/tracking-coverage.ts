@@ -3,7 +3,7 @@ import type { DetectedSwing } from '@/src/analysis/detection/detect-swings';
 import type { JointName } from '@/src/analysis/joints';
 import { createRecord } from '@/src/analysis/records';
 import type { FrameRange } from '@/src/analysis/series/series';
-import { clamp } from '@/src/analysis/series/statistics';
+import { clampValue } from '@/src/analysis/series/statistics';
 import {
   findFrameRange,
   isContiguousFrame,
@@ -46,7 +46,7 @@ function computeRecordedFraction(
   { startIndex, endIndex }: FrameRange,
 ): number {
   const getOffsetMs = (index: number): number =>
-    clamp(timeline.timesMs[index] - peakMs, SWING_WINDOW.startMs, SWING_WINDOW.endMs);
+    clampValue(timeline.timesMs[index] - peakMs, SWING_WINDOW.startMs, SWING_WINDOW.endMs);
   let recordedMs = 0;
   // Includes `endIndex`, because the interval that ends at that frame starts inside the window.
   for (let index = startIndex; index <= endIndex; index++) {

@@ -1,4 +1,4 @@
-import { clamp } from '@/src/analysis/series/statistics';
+import { clampValue } from '@/src/analysis/series/statistics';
 import { createDetectedSwing, createFigureBody } from '@/test/fixtures/stick-figure';
 import { measureTrunkShare } from './trunk-share';
 
@@ -9,7 +9,7 @@ const PEAK_SPEED_TORSO_PER_SEC = 12;
 /** Measures shoulders that rotate uniformly through `midpointDeg` at `midpointMs`. The image plane is at 90. */
 function measureRotation({ midpointDeg = 0, midpointMs = 1000, isOccluded = (_) => false, ...swing } = {}) {
   const body = createFigureBody((timeMs) => {
-    const angleDeg = midpointDeg + TURN_DEG * clamp((timeMs - midpointMs) / TURN_DURATION_MS, -0.5, 0.5);
+    const angleDeg = midpointDeg + TURN_DEG * clampValue((timeMs - midpointMs) / TURN_DURATION_MS, -0.5, 0.5);
     const offsetPx = 40 * Math.sin((angleDeg * Math.PI) / 180);
     return {
       leftShoulder: isOccluded(timeMs) ? null : [500 - offsetPx, 400],

@@ -1,6 +1,6 @@
 import type { BodySeries } from '@/src/analysis/body/body-series';
 import { createSeries, type Series } from '@/src/analysis/series/series';
-import { clamp, computeQuantile } from '@/src/analysis/series/statistics';
+import { clampValue, computeQuantile } from '@/src/analysis/series/statistics';
 import {
   computeLengths,
   DEGREES_PER_RADIAN,
@@ -56,7 +56,7 @@ export function computeElbowAngles(body: BodySeries, arm: Arm): Series {
     const crossProduct = upperArm.x[index] * forearm.y[index] - upperArm.y[index] * forearm.x[index];
     const depthWeight = -Math.atan2(Math.abs(crossProduct), dotProduct) / Math.PI;
     const cosine = dotProduct + depthWeight * upperArm.depth[index] * forearm.depth[index];
-    const angleDeg = Math.acos(clamp(cosine, -1, 1)) * DEGREES_PER_RADIAN;
+    const angleDeg = Math.acos(clampValue(cosine, -1, 1)) * DEGREES_PER_RADIAN;
     return angleDeg < MIN_ELBOW_ANGLE_DEG ? NaN : angleDeg;
   });
 }

@@ -5,7 +5,7 @@ import {
   computeRunningQuantile,
 } from '@/src/analysis/series/filters';
 import { createSeries, type Series } from '@/src/analysis/series/series';
-import { clamp } from '@/src/analysis/series/statistics';
+import { clampValue } from '@/src/analysis/series/statistics';
 import {
   computeLengths,
   DEGREES_PER_RADIAN,
@@ -88,7 +88,7 @@ export function* computeKneeAngles(body: BodySeries, side: 'left' | 'right'): St
       thighDepths[index] * shinDepths[index];
     const thighLength = Math.hypot(thigh.x[index], thigh.y[index], thighDepths[index]);
     const shinLength = Math.hypot(shin.x[index], shin.y[index], shinDepths[index]);
-    return Math.acos(clamp(dotProduct / (thighLength * shinLength), -1, 1)) * DEGREES_PER_RADIAN;
+    return Math.acos(clampValue(dotProduct / (thighLength * shinLength), -1, 1)) * DEGREES_PER_RADIAN;
   });
   return computeRunningMedian(angles, timeline, SMOOTHING_RADIUS_MS);
 }

@@ -1,4 +1,4 @@
-import { clamp } from '@/src/analysis/series/statistics';
+import { clampValue } from '@/src/analysis/series/statistics';
 import type { ComponentName, KeyNumbers, SwingMeasurements, SwingType } from '@/src/analysis/types';
 
 /** The keys of `Swing.keyNumbers` and `Swing.measurements` that are scored. */
@@ -39,5 +39,5 @@ export const COMPONENT_WEIGHTS: Record<SwingType, Partial<Record<ComponentName, 
 };
 
 export function evaluateCurve({ zeroScoreAt, fullScoreAt }: ScoringCurve, value: number): number {
-  return clamp((100 * (value - zeroScoreAt)) / (fullScoreAt - zeroScoreAt), 0, 100);
+  return clampValue((100 * (value - zeroScoreAt)) / (fullScoreAt - zeroScoreAt), 0, 100);
 }

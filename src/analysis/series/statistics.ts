@@ -50,7 +50,7 @@ export function findMaxBy<Item>(items: readonly Item[], getValue: (item: Item) =
   return bestItem;
 }
 
-export function clamp(value: number, minimum: number, maximum: number): number {
+export function clampValue(value: number, minimum: number, maximum: number): number {
   return Math.min(maximum, Math.max(minimum, value));
 }
 

@@ -1,5 +1,5 @@
 import { compareScores } from '@/src/analysis/comparison';
-import { clamp } from '@/src/analysis/series/statistics';
+import { clampValue } from '@/src/analysis/series/statistics';
 import { formatScore } from '@/src/format/numbers';
 import { formatDate } from '@/src/format/time';
 import { colors } from '@/src/theme/colors';
@@ -46,7 +46,7 @@ export function buildTrendModel(points: readonly TrendPoint[]): ChartModel {
     formatXLabel,
     formatYLabel: formatScore,
     getTooltip(x) {
-      const index = clamp(Math.round(x), 0, lastIndex);
+      const index = clampValue(Math.round(x), 0, lastIndex);
       const { createdAt, score } = points[index];
       const entry = { color: colors.trend, y: score, text: `Score ${formatScore(score)}` };
       return { x: index, title: formatDate(createdAt), entries: [entry] };

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import type { Size } from '@/src/analysis/joints';
-import { clamp } from '@/src/analysis/series/statistics';
+import { clampValue } from '@/src/analysis/series/statistics';
 import { useTabBarPadding } from '@/src/components/shell/floating-controls';
 import { ActionButton } from '@/src/components/ui/ActionButton';
 import { EmptyState } from '@/src/components/ui/EmptyState';
@@ -77,10 +77,10 @@ export function SynchronizedSwings({ before, after, onRetry }: SynchronizedSwing
 
 function useVideoSize(): Size {
   const windowSize = useWindowDimensions();
-  const fontScale = clamp(windowSize.fontScale, 1, MAX_COMPACT_FONT_SCALE);
+  const fontScale = clampValue(windowSize.fontScale, 1, MAX_COMPACT_FONT_SCALE);
   const occupiedHeight = useSafeAreaInsets().top + RESERVED_HEIGHT * fontScale + useTabBarPadding();
   const width = (windowSize.width - 2 * spacing.lg - spacing.sm) / 2;
-  const height = clamp(
+  const height = clampValue(
     windowSize.height - occupiedHeight,
     width * MIN_VIDEO_HEIGHT_SCALE,
     width * MAX_VIDEO_HEIGHT_SCALE,

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { clamp } from '@/src/analysis/series/statistics';
+import { clampValue } from '@/src/analysis/series/statistics';
 import type { TransportState } from '@/src/components/video/transport';
 
 import {
@@ -75,7 +75,7 @@ export function createSynchronizedStore(initialClips: readonly AlignedClip[]): S
       seekTo(requestedTimeMs) {
         cancelAnimationFrame(animationFrameId);
         const { startMs, endMs } = getSharedRange(clips);
-        const timeMs = clamp(requestedTimeMs, startMs, endMs);
+        const timeMs = clampValue(requestedTimeMs, startMs, endMs);
         set({ isPlaying: false, timeMs });
         for (const clip of clips) clip.playback.getState().seekTo(convertToVideoTime(clip, timeMs));
       },

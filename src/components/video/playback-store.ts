@@ -2,7 +2,7 @@ import type { VideoPlayer, VideoPlayerStatus } from 'expo-video';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { JointSamples } from '@/src/analysis/joint-samples';
-import { clamp } from '@/src/analysis/series/statistics';
+import { clampValue } from '@/src/analysis/series/statistics';
 import { findAdjacentSampleTimeMs, findNearestSampleTimeMs } from '@/src/overlay/timeline';
 
 import type { TimeRange, TransportState } from './transport';
@@ -38,7 +38,7 @@ export function createPlaybackStore(
   { durationMs, samples }: PlaybackTimeline,
 ): PlaybackStore {
   function snapTime(timeMs: number): number {
-    return samples ? findNearestSampleTimeMs(samples, timeMs) : clamp(timeMs, 0, durationMs);
+    return samples ? findNearestSampleTimeMs(samples, timeMs) : clampValue(timeMs, 0, durationMs);
   }
 
   return createStore<PlaybackState>((set, get) => {

@@ -1,4 +1,4 @@
-import { clamp } from '@/src/analysis/series/statistics';
+import { clampValue } from '@/src/analysis/series/statistics';
 
 import type { TimeRange } from './transport';
 
@@ -13,11 +13,11 @@ export const TRACK_INSET = THUMB_SIZE / 2;
 export const TRACK_CENTER_Y = 28;
 
 export function convertTimeToX({ startMs, endMs, width }: ScrubberScale, timeMs: number): number {
-  const fraction = clamp((timeMs - startMs) / (endMs - startMs), 0, 1);
+  const fraction = clampValue((timeMs - startMs) / (endMs - startMs), 0, 1);
   return TRACK_INSET + fraction * Math.max(width - 2 * TRACK_INSET, 0);
 }
 
 export function convertXToTime({ startMs, endMs, width }: ScrubberScale, x: number): number {
-  const fraction = clamp((x - TRACK_INSET) / (width - 2 * TRACK_INSET), 0, 1);
+  const fraction = clampValue((x - TRACK_INSET) / (width - 2 * TRACK_INSET), 0, 1);
   return startMs + fraction * (endMs - startMs);
 }
